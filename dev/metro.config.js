@@ -1,0 +1,10 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+// expo-sqlite loads SQLite as WebAssembly in a browser.
+config.resolver.assetExts.push("wasm");
+// The app's source is in the parent directory; Fast Refresh needs it watched.
+config.watchFolders = [path.dirname(__dirname)];
+
+module.exports = config;

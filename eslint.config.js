@@ -1,0 +1,97 @@
+const { defineConfig } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+
+// A layer may import only the layers after it.
+const LAYERS = [
+  "app",
+  "components",
+  "hooks",
+  "services",
+  "database",
+  "utils",
+  "constants",
+  "model",
+];
+const DEV_DIRECTORIES = ["dev", "test", "scripts"];
+
+const importZones = [
+  ...LAYERS.map((layer, index) => ({
+    target: layer,
+    from: [...LAYERS.slice(0, index), "adapters", ...DEV_DIRECTORIES],
+  })),
+  { target: ["app", "components"], from: ["services", "database"] },
+  { target: "hooks", from: "database" },
+  {
+    target: "adapters",
+    from: [...LAYERS.slice(0, LAYERS.indexOf("utils")), ...DEV_DIRECTORIES],
+  },
+  { target: ["index.ts", "modules", "scripts"], from: ["dev", "test"] },
+];
+
+const hermesRestrictions = [
+  {
+    selector:
+      "MemberExpression[property.name=/^(toSorted|groupBy|fromAsync)$/]",
+    message: "Hermes does not implement this method.",
+  },
+  {
+    selector:
+      "MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object'][property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/], MemberExpression[object.name='Iterator']",
+    message: "Hermes has no iterator helpers. Spread the iterator first.",
+  },
+  {
+    selector:
+      "MemberExpression[property.name='tz'], ImportDeclaration[source.value='dayjs/plugin/timezone']",
+    message:
+      "The dayjs timezone plugin is wrong on Hermes. Use time-zone.util.",
+  },
+  {
+    selector:
+      "CallExpression[callee.name='dayjs'], CallExpression[callee.property.name=/^((get|set)(FullYear|Month|Date|Day|Hours|Minutes)|getTimezoneOffset|toLocale(Date|Time)String)$/]",
+    message: "Hermes caches the local zone. Pass the zone to time-zone.util.",
+  },
+];
+
+module.exports = defineConfig([
+  expoConfig,
+  { ignores: ["**/dist/", "**/.expo/", "ios/", "android/", "test-results/"] },
+  {
+    rules: { "import/no-restricted-paths": ["error", { zones: importZones }] },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: ["test/**"],
+    rules: {
+      "@typescript-eslint/consistent-type-definitions": ["error", "type"],
+      "@typescript-eslint/explicit-function-return-type": [
+        "error",
+        { allowExpressions: true },
+      ],
+    },
+  },
+  {
+    files: [`{${LAYERS},adapters,dev}/**/*.{ts,tsx}`, "index.ts"],
+    rules: { "no-restricted-syntax": ["error", ...hermesRestrictions] },
+  },
+  {
+    files: ["{services,database,utils,model}/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            {
+              regex: "^(react|expo)($|[-/])",
+              message:
+                "This layer also runs in the background task and in Node.",
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ["**/*.js"],
+    languageOptions: { globals: { __dirname: "readonly", jest: "readonly" } },
+  },
+]);

@@ -1,0 +1,56 @@
+const nativePreset = require("jest-expo/jest-preset");
+
+const ESM_ONLY_PACKAGES =
+  "htmlparser2|entities|domhandler|domutils|domelementtype|dom-serializer|p-queue|p-timeout";
+
+const moduleNameMapper = {
+  "^@/(.*)$": "<rootDir>/$1",
+  // The build that axios selects for React Native returns no body under Jest.
+  "^axios$": require.resolve("axios"),
+};
+
+function createTransform(platform) {
+  const caller = { name: "metro", bundler: "jest", platform };
+  return {
+    "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"], caller }],
+  };
+}
+
+function createNodeProject(displayName, directories) {
+  return {
+    displayName,
+    testEnvironment: "node",
+    testMatch: directories.map((name) => `<rootDir>/test/${name}/**/*.test.ts`),
+    transform: createTransform("web"),
+    transformIgnorePatterns: [`/node_modules/(?!(expo|${ESM_ONLY_PACKAGES})/)`],
+    moduleNameMapper,
+  };
+}
+
+function createNativeProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/test/native/**/*.test.{ts,tsx}"],
+    transform: createTransform(platform),
+    transformIgnorePatterns: nativePreset.transformIgnorePatterns.map(
+      (pattern) => pattern.replace("(?!(", `(?!(${ESM_ONLY_PACKAGES}|`),
+    ),
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    },
+    setupFiles: ["<rootDir>/test/native/setup.js"],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject("node", ["unit", "integration", "simulation"]),
+    createNodeProject("samples", ["samples"]),
+    createNativeProject("ios"),
+    createNativeProject("android"),
+  ],
+};

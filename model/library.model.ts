@@ -1,0 +1,81 @@
+import type { AirTime, EpisodeCode, OptionalAirTime } from "./episode.model";
+import type { ShowStatus } from "./show.model";
+import type { IsoDate, Timestamp } from "./time.model";
+
+/** What decides which episodes a query sees and which of them have aired. */
+export type LibraryScope = { now: Timestamp; hidesSpecials: boolean };
+
+export type ShowIdentity = {
+  showId: number;
+  showName: string;
+  posterUrl: string | null;
+  colorIndex: number;
+};
+
+export type EpisodeItem = EpisodeCode &
+  OptionalAirTime & {
+    id: number;
+    showId: number;
+    title: string;
+    runtimeMin: number | null;
+    isWatched: boolean;
+    hasTimeOverride: boolean;
+  };
+
+export type DatedEpisode = EpisodeItem & AirTime & ShowIdentity;
+
+export type EpisodeDetail = EpisodeItem & { summaryHtml: string | null };
+
+export type WatchProgress = {
+  airedCount: number;
+  /** Watched episodes among the aired ones. */
+  watchedCount: number;
+};
+
+export type ShowItem = ShowIdentity &
+  WatchProgress & {
+    status: ShowStatus;
+    nextAirTime: AirTime | null;
+    hasTimeOverride: boolean;
+    isLoaded: boolean;
+    isUnlisted: boolean;
+    isMuted: boolean;
+  };
+
+export type ShowFilter = { text: string; onlyUnwatched: boolean };
+
+export type ToWatchGroup = ShowIdentity & {
+  unwatchedCount: number;
+  /** The oldest of the unwatched episodes. */
+  episodes: DatedEpisode[];
+};
+
+export type UpNextItem = DatedEpisode & {
+  remainingCount: number;
+  remainingMinutes: number;
+};
+
+export type SeasonSummary = WatchProgress & {
+  season: number;
+  episodeCount: number;
+};
+
+export type WatchTotals = {
+  watchedCount: number;
+  watchedMinutes: number;
+  remainingMinutes: number;
+};
+
+export type ColorCount = { colorIndex: number; episodeCount: number };
+
+export type MonthlyActivity = { firstDate: IsoDate; colorCounts: ColorCount[] };
+
+export type MostWatchedShow = ShowIdentity & {
+  watchedCount: number;
+  watchedMinutes: number;
+};
+
+export type Statistics = WatchTotals & {
+  months: MonthlyActivity[];
+  mostWatchedShows: MostWatchedShow[];
+};
