@@ -1,0 +1,26 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+const COMMAND_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+const MACOS_PATHS = [
+  "/Applications/Chromium.app/Contents/MacOS/Chromium",
+  "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome",
+];
+
+/** Returns the executable path of the system's Chromium or Chrome. */
+export function findChromium(): string {
+  if (process.env.CHROMIUM_PATH) {
+    return process.env.CHROMIUM_PATH;
+  }
+  const directories: string[] = (process.env.PATH ?? "").split(path.delimiter);
+  const commandPaths = COMMAND_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath = [...commandPaths, ...MACOS_PATHS].find(existsSync);
+  if (!executablePath) {
+    throw new Error(
+      `Chromium was not found: none of ${COMMAND_NAMES.join(", ")} is on PATH. Install it, or set CHROMIUM_PATH to its executable.`,
+    );
+  }
+  return executablePath;
+}
