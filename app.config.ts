@@ -123,7 +123,6 @@ export default function createConfig({
           },
         },
       ],
-      // Listed last to run first: scene support deletes the AppDelegate line that Firebase anchors on.
       ...(firebaseFiles ? FIREBASE_PLUGINS : []),
     ],
     experiments: { typedRoutes: true, reactCompiler: true },
