@@ -14,8 +14,8 @@ const INTEGER_PATTERN = /^([+-]?\d{1,15})(?:[.,]0+)?$/;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}(?:[.,'’\s]\d{3}){1,4}$/;
 // Spreadsheets write booleans in the language of their user.
 const TRUE_PATTERN =
-  /^(true|1|yes|y|wahr|vrai|verdadero|verdadeiro|vero|waar)$/i;
-const FALSE_PATTERN = /^(false|0|no|n|falsch|faux|falso|onwaar)$/i;
+  /^(true|1([.,]0+)?|yes|y|wahr|vrai|verdadero|verdadeiro|vero|waar)$/i;
+const FALSE_PATTERN = /^(false|0([.,]0+)?|no|n|falsch|faux|falso|onwaar)$/i;
 
 export function isMissingValue(text: string): boolean {
   return MISSING_VALUE_PATTERN.test(text);

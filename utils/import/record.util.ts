@@ -13,7 +13,8 @@ const YEAR_SUFFIX_PATTERN = /\(((?:19|20)\d\d)\)$/;
 export function createShowRecord(
   fields: Partial<Omit<ShowRecord, "kind">>,
 ): ShowRecord {
-  const title = fields.title ?? "";
+  // Titles join records that have no id, so equal text must compare equal.
+  const title = (fields.title ?? "").replace(/\s+/g, " ");
   const yearSuffix = YEAR_SUFFIX_PATTERN.exec(title);
   return {
     kind: "show",

@@ -50,7 +50,7 @@ export function detectDateOrder(text: string): DateOrder | null {
 
 /** Epoch seconds, epoch milliseconds or a spreadsheet serial number. */
 function parseNumericTimestamp(text: string): Timestamp | null {
-  if (/^\d{9,10}$/.test(text)) return Number(text) * 1000;
+  if (/^\d{9,10}(\.0+)?$/.test(text)) return Number(text) * 1000;
   if (/^\d{12,13}$/.test(text)) return Number(text);
   if (!/^\d{5}([.,]\d+)?$/.test(text)) return null;
   const dayCount = Number(text.replace(",", ".")) - UNIX_EPOCH_SERIAL_NUMBER;

@@ -94,8 +94,9 @@ function getWatchedEpisodes(
 ): EpisodeRecord[] {
   // An episode on the watchlist has not been watched.
   if (entry.listed_at) return [];
-  if (entry.episode) {
-    return [{ ...entry.episode, ...parseWatchDate(entry.watched_at) }];
+  if (entry.episode || entry.watched_at) {
+    const numbering = entry.episode ?? { season: null, number: null };
+    return [{ ...numbering, ...parseWatchDate(entry.watched_at) }];
   }
   return entry.seasons.flatMap((season) =>
     season.episodes.map(({ number, last_watched_at }) => ({

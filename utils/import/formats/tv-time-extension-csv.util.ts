@@ -23,7 +23,7 @@ export const TV_TIME_EXTENSION_CSV_FORMATS: CsvFormat[] = [
     requiredColumns: ["series_tvdb_id", "season", "episode", "is_watched"],
     readRow: readEpisodeRow,
   },
-  { requiredColumns: ["tvdb_id", "title", "status"], readRow: readSeriesRow },
+  { requiredColumns: ["uuid", "tvdb_id", "status"], readRow: readSeriesRow },
   { requiredColumns: ["uuid", "tvdb_id", "is_watched"], readRow: readFilmRow },
 ].map((format) => ({ sourceName: "TV Time", ...format }));
 

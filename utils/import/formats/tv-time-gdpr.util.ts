@@ -68,7 +68,12 @@ function readTrackingV1Date(row: CsvRow): WatchDate {
 }
 
 function readSeenEpisodeRow(row: CsvRow): ImportRecord {
-  return readShow(row, [readEpisode(row, row.getWatchDate("updated_at"))]);
+  const episode = readEpisode(row, row.getWatchDate("updated_at"));
+  // With no type column, only the number distinguishes a watch from a footer.
+  if (row.getText("episode_number") === "") {
+    throw new InvalidFieldError("an episode number", "");
+  }
+  return readShow(row, [episode]);
 }
 
 /** An unfollowed show is still imported through its watch rows, if it has any. */
