@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import type { Unsubscribe } from "./device.model";
 import type { Timestamp } from "./time.model";
 
@@ -6,10 +8,13 @@ export type StoreEntitlement = {
   expiresAt: Timestamp | null;
 };
 
-export type Entitlement = StoreEntitlement & {
+export const entitlementSchema = z.object({
+  isUnlimited: z.boolean().default(false),
+  expiresAt: z.number().nullable().default(null),
   /** Null until the store has answered once. */
-  checkedAt: Timestamp | null;
-};
+  checkedAt: z.number().nullable().default(null),
+});
+export type Entitlement = z.infer<typeof entitlementSchema>;
 
 export type Offer = { yearlyPriceText: string };
 

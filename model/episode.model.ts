@@ -17,6 +17,13 @@ export type CatalogueEpisode = EpisodeCode & {
   summaryHtml: string | null;
 };
 
+export type CatalogueAirTime = Pick<
+  CatalogueEpisode,
+  "airstamp" | "airdate" | "isTimeAnnounced"
+>;
+
+export type AnnouncedEpisode = EpisodeCode & CatalogueAirTime;
+
 /** When an episode airs for this user, after the show's `TimeOverride`. */
 export type AirTime = {
   airsAt: Timestamp;

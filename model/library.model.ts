@@ -1,5 +1,5 @@
 import type { AirTime, EpisodeCode, OptionalAirTime } from "./episode.model";
-import type { ShowStatus } from "./show.model";
+import type { CatalogueShow, Show, ShowStatus } from "./show.model";
 import type { IsoDate, Timestamp } from "./time.model";
 
 /** What decides which episodes a query sees and which of them have aired. */
@@ -79,3 +79,30 @@ export type Statistics = WatchTotals & {
   months: MonthlyActivity[];
   mostWatchedShows: MostWatchedShow[];
 };
+
+export type ShowOutline = {
+  seasons: SeasonSummary[];
+  /** The newest aired regular episode. */
+  latestEpisode: EpisodeCode | null;
+  hasUpcomingDate: boolean;
+};
+
+/** The episodes that one mark or unmark action applies to. */
+export type EpisodeSelection =
+  | { kind: "episode"; episodeId: number }
+  | { kind: "upToEpisode"; showId: number; episodeId: number }
+  | { kind: "season"; showId: number; season: number }
+  | { kind: "toWatch"; showId: number };
+
+/** `starredShow` is null for a show read from the catalogue without being starred. */
+export type ViewedShow = { show: CatalogueShow; starredShow: Show | null };
+
+export type ShowView = ViewedShow & {
+  outline: ShowOutline;
+  previewEpisodes: EpisodeItem[];
+};
+
+export type EpisodeView = ViewedShow & { episode: EpisodeDetail };
+
+/** `episodes` is null while the season is folded. */
+export type SeasonView = SeasonSummary & { episodes: EpisodeItem[] | null };
