@@ -1,0 +1,99 @@
+import { DAY_MS, HOUR_MS, SECOND_MS } from "@/constants/durations";
+import { MAX_PENDING_ALERTS } from "@/constants/limits";
+import {
+  deleteDateNotices,
+  deleteDateNoticesExcept,
+  listNoticeEpisodes,
+} from "@/database/date-notice.table";
+import {
+  deleteFiredAlertsBefore,
+  insertFiredAlerts,
+  listFiredAlerts,
+} from "@/database/fired-alert.table";
+import { listUpcomingEpisodes } from "@/database/queries/upcoming.query";
+import {
+  deleteScheduledAlerts,
+  listScheduledAlerts,
+} from "@/database/scheduled-alert.table";
+import type {
+  PlannedAlert,
+  ScheduledAlert,
+  SqlConnection,
+  Timestamp,
+} from "@/model";
+import { type AlertPlanInput, deferPastQuietHours, planAlerts } from "@/utils";
+
+/** An alert this close may fire while it is being replaced, so it counts as fired. */
+const FIRING_MARGIN_MS = 5 * SECOND_MS;
+/** Quiet hours last under a day, plus any clock change. */
+const MAX_DEFERRAL_MS = 26 * HOUR_MS;
+const FIRED_RECORD_RETENTION_MS = 7 * DAY_MS;
+
+type PlanOptions = Pick<AlertPlanInput, "preferences" | "timeZone" | "now">;
+
+/** Moves the alerts that have fired into the fired record, and returns the rest. */
+export async function archiveFiredAlerts(
+  sql: SqlConnection,
+  now: Timestamp,
+): Promise<ScheduledAlert[]> {
+  const stored = await listScheduledAlerts(sql);
+  const fired = stored.filter(({ fireAt }) => fireAt <= now + FIRING_MARGIN_MS);
+  if (fired.length === 0) return stored;
+
+  const firedAirings = fired
+    .filter(({ kind }) => kind === "airing")
+    .flatMap(({ showId, airTimes }) =>
+      airTimes.map((airsAt) => ({ showId, airsAt })),
+    );
+  await insertFiredAlerts(sql, firedAirings);
+  await deleteFiredAlertsBefore(sql, now - FIRED_RECORD_RETENTION_MS);
+  await deleteDateNotices(
+    sql,
+    fired.filter(({ kind }) => kind === "newDate"),
+  );
+  await deleteScheduledAlerts(sql, fired);
+  return stored.filter((alert) => !fired.includes(alert));
+}
+
+/** Reads only as many episodes as it takes to fill the alert window. */
+async function planFromNearestEpisodes(
+  sql: SqlConnection,
+  options: PlanOptions,
+): Promise<PlannedAlert[]> {
+  const { now, preferences, timeZone } = options;
+  const { hidesSpecials } = preferences;
+  const notices = await listNoticeEpisodes(sql, { now, hidesSpecials });
+  const firedAlerts = await listFiredAlerts(sql);
+  // During quiet hours, episodes that have aired can still have an alert to come.
+  const isQuietNow = deferPastQuietHours(now, preferences, timeZone) > now;
+  const scope = {
+    now: isQuietNow ? now - MAX_DEFERRAL_MS : now,
+    hidesSpecials,
+  };
+
+  for (let limit = 2 * MAX_PENDING_ALERTS; ; limit *= 3) {
+    const episodes = await listUpcomingEpisodes(sql, scope, {
+      limit,
+      onlyAlertable: true,
+    });
+    const plan = planAlerts({ ...options, episodes, notices, firedAlerts });
+    if (plan.isSaturated || episodes.length < limit) return plan.alerts;
+  }
+}
+
+export async function loadPlan(
+  sql: SqlConnection,
+  isEnabled: boolean,
+  options: PlanOptions,
+): Promise<PlannedAlert[]> {
+  const alerts = isEnabled ? await planFromNearestEpisodes(sql, options) : [];
+  // A notice waits only for a free slot. Any other would be old news when it was sent.
+  if (alerts.length < MAX_PENDING_ALERTS) {
+    const noticeAlerts = alerts.filter(({ kind }) => kind === "newDate");
+    await deleteDateNoticesExcept(
+      sql,
+      noticeAlerts.map(({ showId }) => showId),
+    );
+  }
+  return alerts;
+}

@@ -1,0 +1,150 @@
+import PQueue from "p-queue";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { MAX_CONCURRENT_REQUESTS } from "@/constants/limits";
+import { listFetchStates, recordShowsUnchanged } from "@/database/show.table";
+import {
+  isCatalogueError,
+  type RefreshStatus,
+  type ShowFetchState,
+} from "@/model";
+import {
+  chooseUpdateWindow,
+  isEpisodeListExpired,
+  isUpdatedSinceFetch,
+} from "@/utils";
+
+import type { ChangeService } from "../change.service";
+import type { ServiceContext } from "../context";
+import type { ShowUpdateService } from "./show-update.service";
+
+/** Up to this many shows, fetching them all costs little more than asking what changed. */
+const SMALL_LIBRARY_SIZE = 10;
+/** After this many shows in a row cannot reach the catalogue, the rest would not either. */
+const MAX_CONSECUTIVE_OUTAGES = 10;
+
+/** "all" fetches every show; "changed" may first ask the catalogue what changed. */
+type RefreshMode = "all" | "changed";
+
+export type RefreshService = {
+  statusStore: StoreApi<RefreshStatus>;
+  /** Joins a refresh that is running. Never rejects: `statusStore` holds the result. */
+  refreshLibrary(mode?: RefreshMode): Promise<void>;
+  cancelRefresh(): void;
+};
+
+export function createRefreshService(
+  context: ServiceContext,
+  changes: ChangeService,
+  showUpdates: ShowUpdateService,
+): RefreshService {
+  const { catalogue, clock, database, settings } = context;
+  const statusStore = createStore<RefreshStatus>(() => ({
+    progress: null,
+    hasFailed: false,
+  }));
+  let activeRun: Promise<void> | null = null;
+  let isCancelled = false;
+  let hasSkippedShows = false;
+
+  async function findUnchangedIds(shows: ShowFetchState[]): Promise<number[]> {
+    const now = clock.getNow();
+    const recentShows = shows.filter(
+      (show) => !isEpisodeListExpired(show, now),
+    );
+    if (shows.length <= SMALL_LIBRARY_SIZE || recentShows.length === 0)
+      return [];
+
+    const updates = await catalogue
+      .fetchUpdates(chooseUpdateWindow(recentShows, now))
+      .catch(() => null);
+    if (!updates) return [];
+    const unchangedIds = recentShows
+      .filter((show) => !isUpdatedSinceFetch(show, updates))
+      .map(({ id }) => id);
+    await database.runTransaction((sql) =>
+      recordShowsUnchanged(sql, unchangedIds, now),
+    );
+    return unchangedIds;
+  }
+
+  /** Resolves to whether every show was updated. */
+  async function updateShows(shows: ShowFetchState[]): Promise<boolean> {
+    let completedCount = 0;
+    let successCount = 0;
+    let outageCount = 0;
+
+    async function updateOneShow(showId: number): Promise<void> {
+      if (isCancelled || outageCount >= MAX_CONSECUTIVE_OUTAGES) return;
+      try {
+        await showUpdates.updateShow(showId, "background");
+        successCount += 1;
+        outageCount = 0;
+      } catch (error) {
+        if (isCatalogueError(error, "unreachable", "rateLimited"))
+          outageCount += 1;
+      }
+      completedCount += 1;
+      statusStore.setState({
+        progress: { completedCount, totalCount: shows.length },
+      });
+    }
+
+    const queue = new PQueue({ concurrency: MAX_CONCURRENT_REQUESTS });
+    await queue.addAll(
+      shows.map(
+        ({ id }) =>
+          () =>
+            updateOneShow(id),
+      ),
+    );
+    return successCount === shows.length;
+  }
+
+  async function updateLibrary(mode: RefreshMode): Promise<boolean> {
+    if (!(await context.checkIsOnline())) return false;
+    const shows = await database.runQuery(listFetchStates);
+    const unchangedIds = new Set(
+      mode === "all" ? [] : await findUnchangedIds(shows),
+    );
+    hasSkippedShows = unchangedIds.size > 0;
+    const isComplete = await updateShows(
+      shows.filter(({ id }) => !unchangedIds.has(id)),
+    );
+    if (isComplete && !isCancelled)
+      await settings.saveChanges({ lastRefreshAt: clock.getNow() });
+    return isComplete;
+  }
+
+  async function runRefresh(mode: RefreshMode): Promise<void> {
+    isCancelled = false;
+    hasSkippedShows = false;
+    statusStore.setState({
+      progress: { completedCount: 0, totalCount: 0 },
+      hasFailed: false,
+    });
+    const isComplete = await updateLibrary(mode).catch(() => false);
+    await changes.publishChange();
+    activeRun = null;
+    statusStore.setState({
+      progress: null,
+      hasFailed: !isComplete && !isCancelled,
+    });
+  }
+
+  async function refreshLibrary(mode: RefreshMode = "changed"): Promise<void> {
+    activeRun ??= runRefresh(mode);
+    await activeRun;
+    // The joined run fetched only the changed shows, and this caller asked for all.
+    if (mode === "all" && hasSkippedShows) await refreshLibrary("all");
+  }
+
+  return {
+    statusStore,
+    refreshLibrary,
+    cancelRefresh() {
+      isCancelled = true;
+      statusStore.setState({ hasFailed: false });
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import {
+  deleteEpisodes,
+  listEpisodeIdsExcept,
+  listStoredEpisodes,
+  upsertEpisodes,
+} from "@/database/episode.table";
+import { recordShowFetched } from "@/database/show.table";
+import { countMarks, insertMarks } from "@/database/watch-mark.table";
+import type { CatalogueEpisode, Show, SqlConnection, Timestamp } from "@/model";
+import { transferMarks } from "@/utils";
+
+/** Replaces a show's stored episodes with a wholly valid catalogue answer. */
+export async function saveEpisodes(
+  sql: SqlConnection,
+  show: Show,
+  episodes: CatalogueEpisode[],
+  fetchedAt: Timestamp,
+): Promise<void> {
+  await recordShowFetched(sql, show.id, fetchedAt);
+  // An empty answer is more likely a catalogue fault than the end of a watched show.
+  if (episodes.length === 0 && (await countMarks(sql, show.id)) > 0) return;
+
+  const removedIds = await listEpisodeIdsExcept(
+    sql,
+    show.id,
+    episodes.map(({ id }) => id),
+  );
+  const previousEpisodes =
+    removedIds.length > 0 ? await listStoredEpisodes(sql, show.id) : [];
+  await upsertEpisodes(sql, show.id, episodes, show.timeOverride);
+  if (removedIds.length === 0) return;
+
+  await insertMarks(
+    sql,
+    transferMarks(previousEpisodes, episodes, show.timeOverride, fetchedAt),
+  );
+  await deleteEpisodes(sql, removedIds);
+}
