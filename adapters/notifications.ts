@@ -1,0 +1,86 @@
+import * as Notifications from "expo-notifications";
+
+import { SECOND_MS } from "@/constants/durations";
+import type {
+  AlertPermission,
+  AlertScheduler,
+  EntryRouteSource,
+} from "@/model";
+import { createNotificationId } from "@/utils";
+
+const CHANNEL_ID = "episodes";
+/** Android drops a trigger date that has passed, and iOS rejects it. */
+const MIN_TRIGGER_DELAY_MS = 5 * SECOND_MS;
+
+function convertPermission({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): AlertPermission {
+  if (granted) return "granted";
+  // Android reports "denied" before it has ever asked, so `status` cannot decide.
+  return canAskAgain ? "undetermined" : "denied";
+}
+
+/** Call at module scope: an alert that arrives with no handler set is dropped. */
+export function createNotificationScheduler(): AlertScheduler {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  let hasChannel = false;
+
+  /** Android needs the channel before it prompts or delivers. iOS ignores the call. */
+  async function ensureChannel(): Promise<void> {
+    if (hasChannel) return;
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: "Episode alerts",
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+    hasChannel = true;
+  }
+
+  return {
+    async schedule(episodeId, fireAt, text, kind) {
+      await ensureChannel();
+      await Notifications.scheduleNotificationAsync({
+        identifier: createNotificationId(kind, episodeId),
+        content: { body: text, sound: true, data: { episodeId, fireAt } },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: Math.max(fireAt, Date.now() + MIN_TRIGGER_DELAY_MS),
+          channelId: CHANNEL_ID,
+        },
+      });
+    },
+    cancel: (notificationId) =>
+      Notifications.cancelScheduledNotificationAsync(notificationId),
+    cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+    async requestPermission() {
+      await ensureChannel();
+      return convertPermission(await Notifications.requestPermissionsAsync());
+    },
+    getPermission: async () =>
+      convertPermission(await Notifications.getPermissionsAsync()),
+  };
+}
+
+export const subscribeToNotificationTaps: EntryRouteSource = (listener) => {
+  function onResponse(response: Notifications.NotificationResponse): void {
+    // Cleared so that a later subscriber does not replay this tap.
+    Notifications.clearLastNotificationResponse();
+    const episodeId = response.notification.request.content.data?.episodeId;
+    if (typeof episodeId === "number") listener(`/episode/${episodeId}`);
+  }
+
+  // The tap that cold-starts the app precedes every listener.
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse) onResponse(launchResponse);
+  const subscription =
+    Notifications.addNotificationResponseReceivedListener(onResponse);
+  return () => subscription.remove();
+};

@@ -1,0 +1,27 @@
+import { type ReactElement, useState } from "react";
+
+import { SearchResults } from "@/components/search/search-results";
+import { RoundButton } from "@/components/ui/round-button";
+import { ScreenCard } from "@/components/ui/screen-card";
+import { SearchField } from "@/components/ui/search-field";
+import { goBack } from "@/hooks/navigation";
+
+export { ScreenFailure as ErrorBoundary } from "@/components/root/screen-failure";
+
+export default function SearchScreen(): ReactElement {
+  const [text, setText] = useState("");
+  return (
+    <ScreenCard
+      title="Search"
+      actions={<RoundButton glyph="close" label="Close" onPress={goBack} />}
+    >
+      <SearchField
+        autoFocus
+        label="Search shows"
+        text={text}
+        onChangeText={setText}
+      />
+      <SearchResults text={text} />
+    </ScreenCard>
+  );
+}

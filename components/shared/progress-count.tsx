@@ -1,0 +1,20 @@
+import type { ReactElement } from "react";
+
+import { Label } from "@/components/ui/label";
+import type { WatchProgress } from "@/model";
+import { isComplete } from "@/utils";
+
+export function ProgressCount({
+  progress,
+}: {
+  progress: WatchProgress;
+}): ReactElement {
+  return (
+    <Label
+      variant="detail"
+      color={isComplete(progress) ? "watched" : "secondaryText"}
+    >
+      {`${progress.watchedCount} / ${progress.airedCount}`}
+    </Label>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+
+import { ProgressCount } from "@/components/shared/progress-count";
+import { ShowMarker } from "@/components/shared/show-marker";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { TextRow } from "@/components/ui/text-row";
+import { SHOW_COLORS } from "@/constants/palette";
+import { openShow } from "@/hooks/navigation";
+import { useTimeContext } from "@/hooks/use-time-context";
+import type { ShowItem } from "@/model";
+import { describeProgress, describeShowSchedule } from "@/utils";
+
+export function ShowRow({ show }: { show: ShowItem }): ReactElement {
+  const schedule = describeShowSchedule(show, useTimeContext());
+  return (
+    <TextRow
+      testID="show-row"
+      isStrong
+      title={show.showName}
+      detail={schedule}
+      leading={<ShowMarker show={show} />}
+      aside={<ProgressCount progress={show} />}
+      aria-label={`${show.showName}, ${schedule}, ${describeProgress(show)}`}
+      onPress={() => openShow(show.showId)}
+    >
+      <ProgressBar
+        value={show.watchedCount}
+        total={show.airedCount}
+        color={SHOW_COLORS[show.colorIndex].hex}
+      />
+    </TextRow>
+  );
+}

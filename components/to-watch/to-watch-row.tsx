@@ -1,0 +1,101 @@
+import { type ReactElement, useLayoutEffect, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import Swipeable, {
+  type SwipeableMethods,
+} from "react-native-gesture-handler/ReanimatedSwipeable";
+
+import { EpisodeTick } from "@/components/shared/episode-tick";
+import { Glyph } from "@/components/ui/glyph";
+import { Label } from "@/components/ui/label";
+import { TextRow } from "@/components/ui/text-row";
+import { SPACING } from "@/constants/layout";
+import { TINTED_ALPHA } from "@/constants/palette";
+import { openEpisode } from "@/hooks/navigation";
+import { useEpisodeLabels } from "@/hooks/use-episode-labels";
+import { usePalette } from "@/hooks/use-palette";
+import { useWatchActions } from "@/hooks/use-watch-actions";
+import type { DatedEpisode } from "@/model";
+import { formatRuntime, joinDetails } from "@/utils";
+
+export function ToWatchRow({
+  episode,
+}: {
+  episode: DatedEpisode;
+}): ReactElement {
+  const palette = usePalette();
+  const { heading, airTime, spoken } = useEpisodeLabels(episode);
+  const { setEpisodeWatched } = useWatchActions();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  // A mouse drag also ends in a click, which must not open the episode.
+  const isSwipingRef = useRef(false);
+
+  // A recycled row would otherwise stay open.
+  useLayoutEffect(() => {
+    if (isSwipingRef.current) swipeableRef.current?.reset();
+    isSwipingRef.current = false;
+  }, [episode.id]);
+
+  function onPress(): void {
+    if (!isSwipingRef.current) openEpisode(episode.id);
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      renderLeftActions={renderSwipeAction}
+      renderRightActions={renderSwipeAction}
+      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
+      onSwipeableClose={() => (isSwipingRef.current = false)}
+      onSwipeableOpen={() =>
+        setEpisodeWatched(episode, true, { offersUndo: true })
+      }
+      childrenContainerStyle={{ backgroundColor: palette.card }}
+    >
+      <TextRow
+        testID="to-watch-row"
+        title={heading}
+        detail={joinDetails(airTime, formatRuntime(episode))}
+        aria-label={`${episode.showName}, ${spoken}`}
+        control={
+          <EpisodeTick
+            offersUndo
+            episode={episode}
+            showName={episode.showName}
+          />
+        }
+        onPress={onPress}
+      />
+    </Swipeable>
+  );
+}
+
+function renderSwipeAction(): ReactElement {
+  return <SwipeAction />;
+}
+
+function SwipeAction(): ReactElement {
+  const palette = usePalette();
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.action,
+        { backgroundColor: palette.watched + TINTED_ALPHA },
+      ]}
+    >
+      <Glyph name="check" color="watched" />
+      <Label variant="button" color="watched">
+        Watched
+      </Label>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.tiny,
+    paddingInline: SPACING.medium,
+  },
+});

@@ -1,0 +1,115 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useState } from "react";
+import { RefreshControl, StyleSheet, View } from "react-native";
+
+import { SPACING } from "@/constants/layout";
+import { usePalette } from "@/hooks/use-palette";
+
+import { ListViewport } from "./list-viewport";
+import { OutlinedCell } from "./outlined-group";
+import { Section } from "./section";
+
+/** `kind` lets the list recycle a row only as another row of the same layout. */
+type ListItem = { id: number; kind?: string };
+
+export type ListGroup<Item> = { title?: string; items: Item[] };
+
+type GroupedListProps<Item> = {
+  groups: ListGroup<Item>[];
+  header?: ReactElement;
+  renderItem(item: Item): ReactElement;
+  onEndReached?(): void;
+  onRefresh?(): Promise<void>;
+};
+
+type Cell<Item> = {
+  item: Item;
+  title?: string;
+  isFirst: boolean;
+  isLast: boolean;
+};
+
+function flattenGroups<Item>(groups: ListGroup<Item>[]): Cell<Item>[] {
+  return groups.flatMap(({ title, items }) =>
+    items.map((item, index) => ({
+      item,
+      title,
+      isFirst: index === 0,
+      isLast: index === items.length - 1,
+    })),
+  );
+}
+
+/** Outlined groups of rows, of which only the visible ones are mounted. */
+export function GroupedList<Item extends ListItem>({
+  groups,
+  header,
+  renderItem,
+  onEndReached,
+  onRefresh,
+}: GroupedListProps<Item>): ReactElement {
+  const palette = usePalette();
+  const [isPulled, setIsPulled] = useState(false);
+
+  async function onPull(): Promise<void> {
+    setIsPulled(true);
+    await onRefresh?.();
+    setIsPulled(false);
+  }
+
+  function renderCell({
+    item,
+    title,
+    isFirst,
+    isLast,
+  }: Cell<Item>): ReactElement {
+    const cell = (
+      <OutlinedCell isFirst={isFirst} isLast={isLast}>
+        {renderItem(item)}
+      </OutlinedCell>
+    );
+    return (
+      <View style={isLast && styles.groupEnd}>
+        {isFirst && title ? <Section title={title}>{cell}</Section> : cell}
+      </View>
+    );
+  }
+
+  return (
+    <ListViewport>
+      <FlashList
+        data={flattenGroups(groups)}
+        renderItem={({ item: cell }) => renderCell(cell)}
+        keyExtractor={({ item }) => `${item.kind}-${item.id}`}
+        getItemType={({ item, title, isFirst }) =>
+          `${item.kind}-${Boolean(isFirst && title)}`
+        }
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.groupEnd}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1}
+        // By default the list would scroll to hide a row that is inserted at the top.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={
+          onRefresh && (
+            <RefreshControl
+              refreshing={isPulled}
+              onRefresh={onPull}
+              tintColor={palette.tint}
+              colors={[palette.tint]}
+            />
+          )
+        }
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      />
+    </ListViewport>
+  );
+}
+
+const styles = StyleSheet.create({
+  groupEnd: { paddingBottom: SPACING.large },
+  content: { paddingBottom: SPACING.small },
+});

@@ -1,0 +1,92 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useEffect, useState } from "react";
+
+import type { BillingErrorKind, Offer } from "@/model";
+
+import { showToast } from "./feedback";
+import { goBack } from "./navigation";
+import { useServices } from "./use-services";
+import {
+  getBillingErrorKind,
+  showBillingError,
+  useEntitlement,
+} from "./use-subscription";
+
+type BlockedAction = {
+  /** Completes the sentence "Upgrade to …". */
+  purpose: string;
+  resumeAction(): void;
+};
+
+// A function cannot travel in a route parameter.
+let blockedAction: BlockedAction | undefined;
+
+function takeBlockedAction(): BlockedAction | undefined {
+  const action = blockedAction;
+  blockedAction = undefined;
+  return action;
+}
+
+export function openPaywall(action?: BlockedAction): void {
+  // After quick taps on several stars, the first refused one is the one to resume.
+  blockedAction ??= action;
+  router.navigate("/paywall");
+}
+
+export type Paywall = {
+  purpose: string | undefined;
+  offer: Offer | undefined;
+  offerErrorKind: BillingErrorKind | null;
+  isWaitingForStore: boolean;
+  reloadOffer(): void;
+  purchaseSubscription(): void;
+};
+
+export function usePaywall(): Paywall {
+  const { subscription } = useServices();
+  const { isUnlimited } = useEntitlement();
+  const [opening] = useState(() => ({
+    purpose: blockedAction?.purpose,
+    wasUnlimited: isUnlimited,
+  }));
+  const offer = useQuery({
+    queryKey: ["offer"],
+    queryFn: subscription.getOffer,
+    gcTime: 0,
+    enabled: !isUnlimited,
+  });
+  const purchase = useMutation({
+    mutationFn: subscription.purchaseSubscription,
+    onSuccess(outcome) {
+      if (outcome === "pending")
+        showToast("Your purchase is waiting for approval");
+    },
+    onError: showBillingError,
+  });
+
+  // Covers a purchase, a restore and an approval that arrives while the screen is open.
+  const hasUpgraded =
+    isUnlimited && (!opening.wasUnlimited || opening.purpose !== undefined);
+  useEffect(() => {
+    if (!hasUpgraded) return;
+    goBack();
+    takeBlockedAction()?.resumeAction();
+  }, [hasUpgraded]);
+
+  useEffect(() => () => void takeBlockedAction(), []);
+
+  useEffect(() => {
+    if (offer.error && getBillingErrorKind(offer.error) !== "noStore")
+      showBillingError(offer.error);
+  }, [offer.error]);
+
+  return {
+    purpose: opening.purpose,
+    offer: offer.data,
+    offerErrorKind: offer.error && getBillingErrorKind(offer.error),
+    isWaitingForStore: offer.isFetching || purchase.isPending,
+    reloadOffer: () => void offer.refetch(),
+    purchaseSubscription: () => purchase.mutate(),
+  };
+}

@@ -1,0 +1,57 @@
+import { useIsMutating, useMutation } from "@tanstack/react-query";
+
+import type { CatalogueShow, ShowPreferences, UnstarImpact } from "@/model";
+
+import { playLightHaptic, reportFailure, showToast } from "./feedback";
+import { openPaywall } from "./use-paywall";
+import { useServices } from "./use-services";
+
+type ShowActions = {
+  /** True while the show is being starred or its episodes are being fetched. */
+  isLoading: boolean;
+  starShow(): void;
+  reloadShow(): void;
+  getUnstarImpact(): Promise<UnstarImpact>;
+  unstarShow(): Promise<void>;
+  changePreferences(changes: Partial<ShowPreferences>): Promise<void>;
+};
+
+export function useShowActions(show: CatalogueShow): ShowActions {
+  const { showUpdates, stars } = useServices();
+  // A keyed mutation, so that every screen of this show sees the same loading state.
+  const mutationKey = ["loadShow", show.id];
+  const isLoading = useIsMutating({ mutationKey }) > 0;
+  const { mutate: runLoad } = useMutation({
+    mutationKey,
+    mutationFn: (load: () => Promise<void>) => load(),
+  });
+
+  async function starOrOpenPaywall(): Promise<void> {
+    const outcome = await stars.starShow(show);
+    if (outcome === "limitReached")
+      openPaywall({ purpose: `add ${show.name}`, resumeAction: starShow });
+    if (outcome === "starredWithoutEpisodes")
+      showToast(`${show.name} is starred, but its episodes are not loaded yet`);
+  }
+
+  function starShow(): void {
+    playLightHaptic();
+    runLoad(() => reportFailure(starOrOpenPaywall()));
+  }
+
+  return {
+    isLoading,
+    starShow,
+    reloadShow: () =>
+      runLoad(() =>
+        reportFailure(
+          showUpdates.updateShow(show.id, "interactive"),
+          "Couldn't load the episodes",
+        ),
+      ),
+    getUnstarImpact: () => stars.getUnstarImpact(show.id),
+    unstarShow: () => reportFailure(stars.unstarShow(show.id)),
+    changePreferences: (changes) =>
+      reportFailure(stars.changeShowPreferences(show.id, changes)),
+  };
+}

@@ -1,0 +1,13 @@
+import { useStore } from "zustand";
+
+import type { TimeContext } from "@/model";
+
+import { useServices } from "./use-services";
+import { useSetting } from "./use-settings";
+
+/** Changes each minute, and with the zone or the clock format. */
+export function useTimeContext(): TimeContext {
+  const { now, timeZone } = useStore(useServices().changes.clockStore);
+  const uses12HourClock = useSetting("uses12HourClock");
+  return { now, timeZone, uses12HourClock };
+}
