@@ -27,7 +27,7 @@ const RECIPIENTS = [
   {
     title: "Firebase Crashlytics",
     detail:
-      "A technical report when the app crashes, with the device model and an installation id. No show names and no analytics.",
+      "A technical report after a crash or an unexpected error, and a count of app starts, with the device model and an installation id. No show names and no analytics.",
   },
   {
     title: "Your own backups",

@@ -1,0 +1,27 @@
+import { TVMAZE_API_URL } from "@/constants/links";
+
+export type CatalogueSource = {
+  kind: "live" | "sample" | "custom";
+  url: string;
+};
+
+/** Reads the choice that the launcher made. */
+export function readCatalogueSource(): CatalogueSource {
+  return {
+    kind: (process.env.EXPO_PUBLIC_CATALOGUE_KIND ??
+      "live") as CatalogueSource["kind"],
+    url: process.env.EXPO_PUBLIC_CATALOGUE_URL ?? TVMAZE_API_URL,
+  };
+}
+
+/** Show ids mean different things in each catalogue, so each has its own storage. */
+export function getStorageNamespace({ kind, url }: CatalogueSource): string {
+  if (kind !== "custom") return `cuelight-${kind}`;
+  // SQLite in a browser refuses a long file name.
+  return `cuelight-${url
+    .replace(/^https?:/, "")
+    .replace(/\W+/g, "-")
+    .slice(0, 32)}`;
+}
+
+export const SAMPLE_SEARCH_HINT = "Search for office, harbour or daily.";

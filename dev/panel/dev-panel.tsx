@@ -1,0 +1,83 @@
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+
+import { ButtonRow } from "@/components/ui/button-row";
+import { Label } from "@/components/ui/label";
+import { PillButton } from "@/components/ui/pill-button";
+import { Section } from "@/components/ui/section";
+import { Sheet } from "@/components/ui/sheet";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/constants/durations";
+import { showToast } from "@/hooks/feedback";
+import { useServices } from "@/hooks/use-services";
+import { useTimeContext } from "@/hooks/use-time-context";
+
+import { advanceClock, resetClock } from "../dev-clock";
+import { BILLING_MODES, type LocalBilling } from "../local-billing";
+import { SystemSections } from "./system-sections";
+
+type DevPanelProps = { billing: LocalBilling; onClose(): void };
+
+const CLOCK_ACTIONS = [
+  { label: "+15 min", moveClock: () => advanceClock(15 * MINUTE_MS) },
+  { label: "+1 hour", moveClock: () => advanceClock(HOUR_MS) },
+  { label: "+1 day", moveClock: () => advanceClock(DAY_MS) },
+  { label: "Reset clock", moveClock: resetClock },
+];
+
+export function DevPanel({ billing, onClose }: DevPanelProps): ReactElement {
+  const { lifecycle } = useServices();
+  const { now, timeZone } = useTimeContext();
+  const billingMode = useStore(billing.modeStore, ({ mode }) => mode);
+
+  async function onRunBackgroundRefresh(): Promise<void> {
+    await lifecycle.runBackgroundRefresh();
+    showToast("Background refresh finished");
+  }
+
+  function onMoveClock(moveClock: () => void): void {
+    moveClock();
+    void lifecycle.handleForeground();
+  }
+
+  return (
+    <Sheet title="Developer tools" onClose={onClose}>
+      <Section title="Clock">
+        <Label>{`${new Date(now).toISOString()} · ${timeZone}`}</Label>
+        <ButtonRow>
+          {CLOCK_ACTIONS.map(({ label, moveClock }) => (
+            <PillButton
+              key={label}
+              label={label}
+              onPress={() => onMoveClock(moveClock)}
+            />
+          ))}
+          <PillButton
+            label="Run background refresh"
+            onPress={onRunBackgroundRefresh}
+          />
+        </ButtonRow>
+      </Section>
+      <Section title="Billing">
+        <ButtonRow>
+          {BILLING_MODES.map((mode) => (
+            <PillButton
+              key={mode}
+              label={mode}
+              tone={mode === billingMode ? "filled" : "neutral"}
+              onPress={() => billing.modeStore.setState({ mode })}
+            />
+          ))}
+          <PillButton
+            label="Let the subscription lapse"
+            onPress={billing.lapseSubscription}
+          />
+          <PillButton
+            label="Approve the purchase"
+            onPress={billing.approvePendingPurchase}
+          />
+        </ButtonRow>
+      </Section>
+      <SystemSections onClose={onClose} />
+    </Sheet>
+  );
+}

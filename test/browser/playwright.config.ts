@@ -1,0 +1,21 @@
+import { defineConfig } from "@playwright/test";
+
+import { getChromiumOptions } from "../support/preview";
+
+export default defineConfig({
+  globalSetup: "./support/global-setup.ts",
+  outputDir: "../../test-results",
+  fullyParallel: true,
+  workers: "100%",
+  forbidOnly: true,
+  reporter: "list",
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    launchOptions: getChromiumOptions(),
+    viewport: { width: 390, height: 888 },
+    locale: "en-US",
+    timezoneId: "America/New_York",
+    actionTimeout: 20_000,
+  },
+});
