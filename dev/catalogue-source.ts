@@ -14,14 +14,4 @@ export function readCatalogueSource(): CatalogueSource {
   };
 }
 
-/** Show ids mean different things in each catalogue, so each has its own storage. */
-export function getStorageNamespace({ kind, url }: CatalogueSource): string {
-  if (kind !== "custom") return `cuelight-${kind}`;
-  // SQLite in a browser refuses a long file name.
-  return `cuelight-${url
-    .replace(/^https?:/, "")
-    .replace(/\W+/g, "-")
-    .slice(0, 32)}`;
-}
-
 export const SAMPLE_SEARCH_HINT = "Search for office, harbour or daily.";

@@ -16,14 +16,14 @@ import { AppRoot } from "@/components/root/app-root";
 import type { KeyValueStorage } from "@/model";
 import { createServices } from "@/services";
 
-import { getStorageNamespace, readCatalogueSource } from "./catalogue-source";
+import { readCatalogueSource } from "./catalogue-source";
 import { devClock } from "./dev-clock";
 import { createLocalBilling } from "./local-billing";
 import { DevStrip } from "./panel/dev-strip";
 import { system } from "./system";
 
 const source = readCatalogueSource();
-const namespace = getStorageNamespace(source);
+const namespace = process.env.EXPO_PUBLIC_STORAGE_NAMESPACE ?? "cuelight-live";
 
 const storage: KeyValueStorage = {
   getItem: (key) => AsyncStorage.getItem(`${namespace}:${key}`),
@@ -31,11 +31,22 @@ const storage: KeyValueStorage = {
 };
 const billing = createLocalBilling(storage, devClock);
 
+const connectionPromise = openSqliteConnection(`${namespace}.db`);
+
+/** Turns a restored backup into a library in daily use, without waiting for each show to be fetched. */
+async function markShowsFetched(): Promise<void> {
+  const connection = await connectionPromise;
+  await connection.runAsync(
+    "UPDATE show SET lastFetchedAt = $now, lastCheckedAt = $now, recordFetchedAt = $now",
+    { $now: devClock.getNow() },
+  );
+}
+
 const servicesPromise = createServices({
   ...system.adapters,
   config: appConfig,
   regionCode: deviceRegionCode,
-  openConnection: () => openSqliteConnection(`${namespace}.db`),
+  openConnection: () => connectionPromise,
   storage,
   clock: devClock,
   connectivity: deviceConnectivity,
@@ -49,6 +60,6 @@ system.registerBackgroundRefresh?.(async () =>
 );
 registerRootComponent(() => (
   <AppRoot servicesPromise={servicesPromise}>
-    <DevStrip source={source} billing={billing} />
+    <DevStrip source={source} tools={{ billing, markShowsFetched }} />
   </AppRoot>
 ));

@@ -2,6 +2,7 @@ import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { enableScreens } from "react-native-screens";
 
 import { Glyph } from "@/components/ui/glyph";
 import type { GlyphName } from "@/components/ui/glyph-names";
@@ -9,6 +10,9 @@ import { MAX_CARD_WIDTH, TAB_BAR_HEIGHT } from "@/constants/layout";
 import { playLightHaptic } from "@/hooks/feedback";
 import { useToWatchCount } from "@/hooks/use-library";
 import { usePalette } from "@/hooks/use-palette";
+
+// Already on for phones. In a browser it takes inactive tabs out of the focus order.
+enableScreens();
 
 const MAX_BADGE_COUNT = 99;
 
@@ -97,6 +101,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 0,
     elevation: 0,
   },
-  label: { marginTop: 2, fontSize: 11 },
-  badge: { fontSize: 11, fontWeight: "700" },
+  label: { marginTop: 2, fontFamily: "System", fontSize: 11 },
+  badge: { end: -14, fontFamily: "System", fontSize: 11, fontWeight: "700" },
 });

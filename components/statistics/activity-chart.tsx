@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Label } from "@/components/ui/label";
 import { SPACING } from "@/constants/layout";
 import { SHOW_COLORS } from "@/constants/palette";
+import { usePalette } from "@/hooks/use-palette";
 import type { MonthlyActivity } from "@/model";
 import { formatCount, formatNumber, parseWallClock, sumItems } from "@/utils";
 
@@ -34,6 +35,7 @@ function MonthBar({
   month: MonthlyActivity;
   maxCount: number;
 }): ReactElement {
+  const palette = usePalette();
   const firstDay = parseWallClock(month.firstDate);
   const count = countEpisodes(month);
   return (
@@ -46,7 +48,7 @@ function MonthBar({
       <Label variant="caption" color="secondaryText" style={styles.monthName}>
         {firstDay.format("MMM")}
       </Label>
-      <View style={styles.track}>
+      <View style={[styles.track, { backgroundColor: palette.field }]}>
         <View style={[styles.bar, { width: `${(100 * count) / maxCount}%` }]}>
           {month.colorCounts.map(({ colorIndex, episodeCount }) => (
             <View
@@ -70,7 +72,7 @@ const styles = StyleSheet.create({
   chart: { gap: 6, padding: SPACING.medium },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.small },
   monthName: { minWidth: 28 },
-  track: { flex: 1 },
+  track: { flex: 1, borderRadius: 4 },
   bar: {
     flexDirection: "row",
     height: 14,

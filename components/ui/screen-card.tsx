@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     gap: SPACING.small,
     minHeight: MIN_TARGET_SIZE,

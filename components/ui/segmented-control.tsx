@@ -37,6 +37,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              { minWidth: `${99 / options.length}%` },
               isSelected && { backgroundColor: palette.tint },
             ]}
           >

@@ -3,6 +3,7 @@ import { once } from "node:events";
 import path from "node:path";
 
 import type { CatalogueSource } from "../catalogue-source";
+import { getStorageNamespace } from "./storage-namespace";
 
 /** Runs the Expo CLI on the dev entry, and resolves to its exit code. */
 export async function runExpo(
@@ -22,6 +23,7 @@ export async function runExpo(
         ...process.env,
         EXPO_PUBLIC_CATALOGUE_KIND: source.kind,
         EXPO_PUBLIC_CATALOGUE_URL: source.url,
+        EXPO_PUBLIC_STORAGE_NAMESPACE: getStorageNamespace(source),
       },
     },
   );

@@ -15,7 +15,12 @@ import { advanceClock, resetClock } from "../dev-clock";
 import { BILLING_MODES, type LocalBilling } from "../local-billing";
 import { SystemSections } from "./system-sections";
 
-type DevPanelProps = { billing: LocalBilling; onClose(): void };
+export type DevTools = {
+  billing: LocalBilling;
+  markShowsFetched(): Promise<void>;
+};
+
+type DevPanelProps = DevTools & { onClose(): void };
 
 const CLOCK_ACTIONS = [
   { label: "+15 min", moveClock: () => advanceClock(15 * MINUTE_MS) },
@@ -24,7 +29,11 @@ const CLOCK_ACTIONS = [
   { label: "Reset clock", moveClock: resetClock },
 ];
 
-export function DevPanel({ billing, onClose }: DevPanelProps): ReactElement {
+export function DevPanel({
+  billing,
+  markShowsFetched,
+  onClose,
+}: DevPanelProps): ReactElement {
   const { lifecycle } = useServices();
   const { now, timeZone } = useTimeContext();
   const billingMode = useStore(billing.modeStore, ({ mode }) => mode);
@@ -51,9 +60,21 @@ export function DevPanel({ billing, onClose }: DevPanelProps): ReactElement {
               onPress={() => onMoveClock(moveClock)}
             />
           ))}
+        </ButtonRow>
+      </Section>
+      <Section title="Data">
+        <ButtonRow>
           <PillButton
             label="Run background refresh"
             onPress={onRunBackgroundRefresh}
+          />
+          <PillButton
+            label="Mark shows as fetched"
+            onPress={() =>
+              markShowsFetched().then(() =>
+                showToast("Shows marked as fetched"),
+              )
+            }
           />
         </ButtonRow>
       </Section>

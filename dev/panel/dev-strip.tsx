@@ -7,10 +7,9 @@ import { RoundButton } from "@/components/ui/round-button";
 import { MAX_CARD_WIDTH, SPACING } from "@/constants/layout";
 
 import { type CatalogueSource, SAMPLE_SEARCH_HINT } from "../catalogue-source";
-import type { LocalBilling } from "../local-billing";
-import { DevPanel } from "./dev-panel";
+import { DevPanel, type DevTools } from "./dev-panel";
 
-type DevStripProps = { source: CatalogueSource; billing: LocalBilling };
+type DevStripProps = { source: CatalogueSource; tools: DevTools };
 
 function describeSource({ kind, url }: CatalogueSource): string {
   if (kind === "sample") return `Sample catalogue. ${SAMPLE_SEARCH_HINT}`;
@@ -18,7 +17,7 @@ function describeSource({ kind, url }: CatalogueSource): string {
 }
 
 /** Takes its own row above the app, so that it covers none of the app's controls. */
-export function DevStrip({ source, billing }: DevStripProps): ReactElement {
+export function DevStrip({ source, tools }: DevStripProps): ReactElement {
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   const insets = useSafeAreaInsets();
 
@@ -34,7 +33,7 @@ export function DevStrip({ source, billing }: DevStripProps): ReactElement {
         onPress={() => setIsPanelOpen(true)}
       />
       {isPanelOpen && (
-        <DevPanel billing={billing} onClose={() => setIsPanelOpen(false)} />
+        <DevPanel {...tools} onClose={() => setIsPanelOpen(false)} />
       )}
     </View>
   );
