@@ -1,11 +1,7 @@
 import { createStoreBilling } from "@/adapters/store-billing";
 import { createLocalBilling, type BillingMode } from "@/dev/local-billing";
-import type {
-  Billing,
-  BillingErrorKind,
-  Clock,
-  KeyValueStorage,
-} from "@/model";
+import type { Billing, BillingErrorKind, Clock } from "@/model";
+import { createMemoryStorage } from "@/test/stand-ins/storage";
 import { createFakeStoreBillingModule } from "@/test/stand-ins/store-billing-module";
 
 const PRODUCT_ID = "unlimited.yearly";
@@ -23,14 +19,6 @@ type BillingFixture = {
   approvePendingPurchase(): Promise<void> | void;
 };
 
-function createStorage(): KeyValueStorage {
-  const values = new Map<string, string>();
-  return {
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-  };
-}
-
 function createStoreAdapter() {
   const nativeModule = createFakeStoreBillingModule(PRODUCT_ID, clock);
   return {
@@ -40,7 +28,7 @@ function createStoreAdapter() {
 }
 
 function createLocalFixture(): BillingFixture {
-  const billing = createLocalBilling(createStorage(), clock);
+  const billing = createLocalBilling(createMemoryStorage(), clock);
   return {
     billing,
     setMode: (mode) => billing.modeStore.setState({ mode }),
@@ -270,7 +258,7 @@ describe("local billing", () => {
   });
 
   test("keeps the subscription across a restart", async () => {
-    const storage = createStorage();
+    const storage = createMemoryStorage();
     await createLocalBilling(storage, clock).purchase();
 
     expect(await createLocalBilling(storage, clock).getEntitlement()).toEqual(
@@ -279,7 +267,7 @@ describe("local billing", () => {
   });
 
   test("expires the subscription after a year", async () => {
-    const storage = createStorage();
+    const storage = createMemoryStorage();
     await createLocalBilling(storage, clock).purchase();
     const laterClock = { ...clock, getNow: () => ONE_YEAR_LATER };
 
@@ -297,7 +285,7 @@ describe("local billing", () => {
 
   test("answers after slowDelayMs in mode slow", async () => {
     jest.useFakeTimers();
-    const billing = createLocalBilling(createStorage(), clock, 500);
+    const billing = createLocalBilling(createMemoryStorage(), clock, 500);
     billing.modeStore.setState({ mode: "slow" });
     const onResult = jest.fn();
     void billing.purchase().then(onResult);
