@@ -35,15 +35,18 @@ export async function createSubscriptionService({
     entitlementSchema,
   );
 
+  // A write can fail after a later answer has arrived, which must then win.
+  let latestEntitlement = entitlementStore.getState();
+
   async function saveEntitlement({
     isUnlimited,
     expiresAt,
   }: StoreEntitlement): Promise<void> {
-    const entitlement = { isUnlimited, expiresAt, checkedAt: clock.getNow() };
+    latestEntitlement = { isUnlimited, expiresAt, checkedAt: clock.getNow() };
     // The store's answer holds for this launch even if it cannot be cached.
     await entitlementStore
-      .saveChanges(entitlement)
-      .catch(() => entitlementStore.setState(entitlement));
+      .saveChanges(latestEntitlement)
+      .catch(() => entitlementStore.setState(latestEntitlement));
   }
 
   // Counts purchases and restores, so that a slow recheck cannot undo a later one.
