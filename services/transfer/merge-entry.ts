@@ -28,9 +28,11 @@ export async function loadEntry(
 ): Promise<LoadedEntry> {
   if (entry.content.kind === "backup") return { entry, fetchedEpisodes: null };
   const stored = await database.runQuery((sql) => findShow(sql, entry.show.id));
-  const fetchedEpisodes = stored?.lastFetchedAt
-    ? null
-    : await catalogue.fetchEpisodes(entry.show.id, "background");
+  // The catalogue would answer 404 for an unlisted show, whose stored episodes can still be marked.
+  const fetchedEpisodes =
+    stored?.lastFetchedAt || stored?.unlistedAt
+      ? null
+      : await catalogue.fetchEpisodes(entry.show.id, "background");
   return { entry, fetchedEpisodes };
 }
 
@@ -58,6 +60,6 @@ export async function mergeEntry(
   const counts =
     content.kind === "backup"
       ? await mergeBackupShow(sql, show, content.show, appliesPreferences, now)
-      : await mergeWatchHistory(sql, show.id, content.watchedEpisodes, now);
+      : await mergeWatchHistory(sql, show, content.watchedEpisodes, now);
   return { entry, outcome: "merged", isNewShow: !stored, ...counts };
 }

@@ -3,22 +3,27 @@ import { insertMarks } from "@/database/watch-mark.table";
 import type {
   ImportedEpisode,
   MarkMergeCounts,
+  Show,
   SqlConnection,
   Timestamp,
 } from "@/model";
+import { computeAirTime, hasAired } from "@/utils";
 
 /** Marks the aired episodes that match `watchedEpisodes` by season and number. */
 export async function mergeWatchHistory(
   sql: SqlConnection,
-  showId: number,
+  show: Show,
   watchedEpisodes: ImportedEpisode[],
   now: Timestamp,
 ): Promise<MarkMergeCounts> {
-  const numberedEpisodes = (await listStoredEpisodes(sql, showId)).filter(
-    ({ number }) => number !== null,
-  );
+  const markableEpisodes = (await listStoredEpisodes(sql, show.id))
+    .map((episode) => ({
+      ...episode,
+      ...computeAirTime(episode, show.timeOverride),
+    }))
+    .filter((episode) => episode.number !== null && hasAired(episode, now));
   const episodesByCode = new Map(
-    numberedEpisodes.map((episode) => [
+    markableEpisodes.map((episode) => [
       `${episode.season}:${episode.number}`,
       episode,
     ]),
@@ -26,13 +31,12 @@ export async function mergeWatchHistory(
 
   const marks = watchedEpisodes.flatMap(({ season, number, watchedAt }) => {
     const episode = episodesByCode.get(`${season}:${number}`);
-    if (!episode || episode.airstamp === null || episode.airstamp > now)
-      return [];
+    if (!episode) return [];
     // Without a date, the air time keeps old marks out of this month's statistics.
     return [
       {
         episodeId: episode.id,
-        watchedAt: Math.min(watchedAt ?? episode.airstamp, now),
+        watchedAt: Math.min(watchedAt ?? episode.airsAt ?? now, now),
       },
     ];
   });
