@@ -105,6 +105,18 @@ export async function listEpisodeIdsExcept(
   return rows.map(({ id }) => id);
 }
 
+/** Returns those of `episodeIds` that are stored, under any show. */
+export async function filterStoredEpisodeIds(
+  sql: SqlConnection,
+  episodeIds: number[],
+): Promise<number[]> {
+  const rows = await sql.getAllAsync<{ id: number }>(
+    "SELECT id FROM episode WHERE id IN (SELECT value FROM json_each($episodeIds))",
+    { $episodeIds: JSON.stringify(episodeIds) },
+  );
+  return rows.map(({ id }) => id);
+}
+
 export async function hasFutureAirstamp(
   sql: SqlConnection,
   showId: number,

@@ -1,4 +1,8 @@
-import { listStoredEpisodes, upsertEpisodes } from "@/database/episode.table";
+import {
+  filterStoredEpisodeIds,
+  listStoredEpisodes,
+  upsertEpisodes,
+} from "@/database/episode.table";
 import { insertMarks } from "@/database/watch-mark.table";
 import type {
   BackupShow,
@@ -32,15 +36,20 @@ export async function mergeBackupShow(
     show.timeOverride,
     now,
   );
+  // A stored list may be newer than the backup's, so it gains only episodes that carry a mark.
+  const requiredEpisodes = backup.episodes.filter(
+    ({ watchedAt }) => storedEpisodes.length === 0 || watchedAt !== null,
+  );
+  // An episode that the catalogue has moved to another starred show stays there.
   const presentIds = new Set([
-    ...storedEpisodes.map(({ id }) => id),
+    ...(await filterStoredEpisodeIds(
+      sql,
+      requiredEpisodes.map(({ id }) => id),
+    )),
     ...transferredMarks.map(({ previousId }) => previousId),
   ]);
-  // A stored list may be newer than the backup's, so it gains only episodes that carry a mark.
-  const missingEpisodes = backup.episodes.filter(
-    ({ id, watchedAt }) =>
-      storedEpisodes.length === 0 ||
-      (watchedAt !== null && !presentIds.has(id)),
+  const missingEpisodes = requiredEpisodes.filter(
+    ({ id }) => !presentIds.has(id),
   );
   await upsertEpisodes(sql, show.id, missingEpisodes, show.timeOverride);
 
