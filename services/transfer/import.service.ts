@@ -140,8 +140,10 @@ export function createImportService(
           totalCount: selected.length,
         });
       }
-      if (resultsByIndex.size > 0)
-        await Promise.allSettled([alerts.ensurePermission()]);
+      const hasMergedShow = [...resultsByIndex.values()].some(
+        ({ outcome }) => outcome === "merged",
+      );
+      if (hasMergedShow) await Promise.allSettled([alerts.ensurePermission()]);
 
       return plan.entries.map((entry) => {
         if (!entry.show) return { entry, outcome: "notFound" };

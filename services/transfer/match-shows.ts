@@ -93,6 +93,7 @@ export function createShowMatcher(catalogue: Catalogue): ShowMatcher {
       );
     } catch {
       queue.clear();
+      if (signal.aborted) return null;
       throw new ImportError(
         "Couldn't reach TVmaze to look up the shows in this file. Check your connection, then try again.",
       );
