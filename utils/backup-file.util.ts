@@ -18,6 +18,10 @@ import { getWallClock } from "./time-zone.util";
 
 const BACKUP_VERSION = 1;
 
+// Outside this range `toISOString` writes a six-digit year, which `parseBackup` would refuse.
+const MIN_TIMESTAMP = Date.parse("0000-01-01T00:00:00.000Z");
+const MAX_TIMESTAMP = Date.parse("9999-12-31T23:59:59.999Z");
+
 function isKnownTimeZone(timeZone: string): boolean {
   try {
     return getWallClock(0, timeZone).isValid();
@@ -29,7 +33,8 @@ function isKnownTimeZone(timeZone: string): boolean {
 const idSchema = z.int().positive();
 const timestampSchema = z.iso
   .datetime({ offset: true })
-  .transform((text) => Date.parse(text));
+  .transform((text) => Date.parse(text))
+  .pipe(z.number().min(MIN_TIMESTAMP).max(MAX_TIMESTAMP));
 
 const overrideBaseSchema = z.object({
   days: z.int().min(-MAX_OVERRIDE_DAYS).max(MAX_OVERRIDE_DAYS),
