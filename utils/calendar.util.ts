@@ -9,6 +9,9 @@ import { addDays } from "./time-zone.util";
 
 const DEFAULT_RUNTIME_MINUTES = 30;
 
+// RFC 5545 allows 75 bytes a line, and ical.js does not count a continuation's leading space.
+ICAL.foldLength = 74;
+
 /** A property in jCal form (RFC 7265). */
 type Property = [name: string, parameters: object, type: string, value: string];
 
