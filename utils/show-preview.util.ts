@@ -8,6 +8,7 @@ import type {
 import { computeAirTime, hasAired } from "./air-time.util";
 import { groupItems } from "./collection.util";
 
+const NULLS_FIRST = -1;
 const NULLS_LAST = Number.MAX_SAFE_INTEGER;
 
 /** Gives an unstarred show's episodes the shape and the order of stored ones. */
@@ -27,7 +28,10 @@ export function buildPreviewEpisodes(
     }))
     .sort(
       (left, right) =>
-        (left.airsAt ?? NULLS_LAST) - (right.airsAt ?? NULLS_LAST),
+        (left.airsAt ?? NULLS_LAST) - (right.airsAt ?? NULLS_LAST) ||
+        left.season - right.season ||
+        (left.number ?? NULLS_FIRST) - (right.number ?? NULLS_FIRST) ||
+        left.id - right.id,
     );
 }
 

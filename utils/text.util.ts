@@ -12,7 +12,7 @@ const BASE_LETTERS: Record<string, string> = {
   ς: "σ",
 };
 
-/** Normalises case, accents and apostrophes, for filtering, sorting and matching names. */
+/** Normalises case, accents and quotes, for filtering, sorting and matching names. */
 export function foldText(text: string): string {
   return text
     .normalize("NFKD")
@@ -20,6 +20,7 @@ export function foldText(text: string): string {
     .replace(/[\u0300-\u036f]/g, "")
     .replace(/[øłđðıßæœþς]/g, (letter) => BASE_LETTERS[letter])
     .replace(/[‘’]/g, "'")
+    .replace(/[“”„]/g, '"')
     .trim();
 }
 

@@ -111,8 +111,9 @@ export function formatCountdown(
     getListedDate(airTime, context),
   );
   if (!airTime.allDayDate && (remainingMs < DAY_MS || dayCount === 0)) {
-    return remainingMs < HOUR_MS
-      ? `in ${Math.ceil(remainingMs / MINUTE_MS)} min`
+    const minuteCount = Math.ceil(remainingMs / MINUTE_MS);
+    return minuteCount < 60
+      ? `in ${minuteCount} min`
       : `in ${Math.round(remainingMs / HOUR_MS)} h`;
   }
   if (dayCount === 0) return "today";
