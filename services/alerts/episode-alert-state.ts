@@ -26,13 +26,15 @@ export async function readEpisodeAlertState(
       alert.showId === showId &&
       alert.airTimes.includes(airsAt),
   );
-  if (scheduled) return { kind: "scheduled", fireAt: scheduled.fireAt };
+  // An excluded episode can share its air time with one that has an alert.
+  const isAlertable = await isEpisodeAlertable(sql, getScope(), episodeId);
+  if (scheduled && isAlertable)
+    return { kind: "scheduled", fireAt: scheduled.fireAt };
 
   if (hasAired(episode, clock.getNow())) return null;
   if (!settings.getState().notificationsOn) return { kind: "notificationsOff" };
   if (!isPermitted) return { kind: "notPermitted" };
-  if (!(await isEpisodeAlertable(sql, getScope(), episodeId)))
-    return { kind: "excludedByShow" };
+  if (!isAlertable) return { kind: "excludedByShow" };
 
   const firedAlerts = await listFiredAlerts(sql);
   if (

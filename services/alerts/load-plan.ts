@@ -21,7 +21,7 @@ import type {
   SqlConnection,
   Timestamp,
 } from "@/model";
-import { type AlertPlanInput, deferPastQuietHours, planAlerts } from "@/utils";
+import { type AlertPlanInput, planAlerts } from "@/utils";
 
 /** An alert this close may fire while it is being replaced, so it counts as fired. */
 const FIRING_MARGIN_MS = 5 * SECOND_MS;
@@ -58,17 +58,15 @@ export async function archiveFiredAlerts(
 /** Reads only as many episodes as it takes to fill the alert window. */
 async function planFromNearestEpisodes(
   sql: SqlConnection,
+  notices: AlertPlanInput["notices"],
   options: PlanOptions,
 ): Promise<PlannedAlert[]> {
-  const { now, preferences, timeZone } = options;
-  const { hidesSpecials } = preferences;
-  const notices = await listNoticeEpisodes(sql, { now, hidesSpecials });
   const firedAlerts = await listFiredAlerts(sql);
-  // During quiet hours, episodes that have aired can still have an alert to come.
-  const isQuietNow = deferPastQuietHours(now, preferences, timeZone) > now;
+  // An episode that has aired can still have a held alert. Around a clock
+  // change, that is so even when `now` is outside quiet hours.
   const scope = {
-    now: isQuietNow ? now - MAX_DEFERRAL_MS : now,
-    hidesSpecials,
+    now: options.now - MAX_DEFERRAL_MS,
+    hidesSpecials: options.preferences.hidesSpecials,
   };
 
   for (let limit = 2 * MAX_PENDING_ALERTS; ; limit *= 3) {
@@ -86,14 +84,23 @@ export async function loadPlan(
   isEnabled: boolean,
   options: PlanOptions,
 ): Promise<PlannedAlert[]> {
-  const alerts = isEnabled ? await planFromNearestEpisodes(sql, options) : [];
-  // A notice waits only for a free slot. Any other would be old news when it was sent.
-  if (alerts.length < MAX_PENDING_ALERTS) {
-    const noticeAlerts = alerts.filter(({ kind }) => kind === "newDate");
-    await deleteDateNoticesExcept(
-      sql,
-      noticeAlerts.map(({ showId }) => showId),
-    );
+  if (!isEnabled) {
+    await deleteDateNoticesExcept(sql, []);
+    return [];
   }
+  const notices = await listNoticeEpisodes(sql, {
+    now: options.now,
+    hidesSpecials: options.preferences.hidesSpecials,
+  });
+  const alerts = await planFromNearestEpisodes(sql, notices, options);
+  // A notice waits only for a free slot. Any other would be old news when it was sent.
+  const keptNotices =
+    alerts.length < MAX_PENDING_ALERTS
+      ? alerts.filter(({ kind }) => kind === "newDate")
+      : notices;
+  await deleteDateNoticesExcept(
+    sql,
+    keptNotices.map(({ showId }) => showId),
+  );
   return alerts;
 }
