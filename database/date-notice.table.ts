@@ -9,9 +9,23 @@ import {
   bindScope,
   EPISODE_COLUMNS,
   IS_ALERTABLE,
+  IS_UPCOMING,
   selectEpisodes,
+  selectNumber,
   VIEWING_ORDER,
 } from "./fragments";
+
+/** A show earns a notice when an update makes this true. */
+export async function isShowUpcoming(
+  sql: SqlConnection,
+  scope: LibraryScope,
+  showId: number,
+): Promise<boolean> {
+  const query = `SELECT EXISTS (SELECT 1 FROM episode WHERE showId = $showId AND ${IS_UPCOMING})`;
+  return Boolean(
+    await selectNumber(sql, query, { ...bindScope(scope), $showId: showId }),
+  );
+}
 
 export async function insertDateNotice(
   sql: SqlConnection,
@@ -39,7 +53,7 @@ export function listNoticeEpisodes(
      CROSS JOIN show ON show.id = date_notice.showId
      CROSS JOIN episode ON episode.id = (
        SELECT id FROM episode
-       WHERE episode.showId = show.id AND episode.airstamp > createdAt AND ${IS_ALERTABLE}
+       WHERE episode.showId = show.id AND episode.airsAt > createdAt AND ${IS_ALERTABLE}
        ORDER BY ${VIEWING_ORDER} LIMIT 1)
      WHERE episode.airsAt > $now`,
     bindScope(scope),

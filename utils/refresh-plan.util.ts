@@ -5,7 +5,8 @@ import type { ShowFetchState, Timestamp, UpdateWindow } from "@/model";
 const CACHE_MARGIN_MS = 2 * HOUR_MS;
 const MAX_EPISODE_LIST_AGE_MS = 28 * DAY_MS;
 const MAX_RECORD_AGE_MS = 7 * DAY_MS;
-const MAX_FOREGROUND_AGE_MS = 6 * HOUR_MS;
+/** A refresh is due after more than 6 hours, not at exactly 6. */
+const MAX_FOREGROUND_AGE_MS = 6 * HOUR_MS + 1;
 
 /** A time after `now` was written under a wrong clock, so it counts as expired. */
 function isExpired(

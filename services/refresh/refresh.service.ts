@@ -26,6 +26,12 @@ const MAX_CONSECUTIVE_OUTAGES = 10;
 /** "all" fetches every show; "changed" may first ask the catalogue what changed. */
 type RefreshMode = "all" | "changed";
 
+type RefreshRun = {
+  mode: RefreshMode;
+  isCancelled: boolean;
+  hasSkippedShows: boolean;
+};
+
 export type RefreshService = {
   statusStore: StoreApi<RefreshStatus>;
   /** Joins a refresh that is running. Never rejects: `statusStore` holds the result. */
@@ -43,9 +49,7 @@ export function createRefreshService(
     progress: null,
     hasFailed: false,
   }));
-  let activeRun: Promise<void> | null = null;
-  let isCancelled = false;
-  let hasSkippedShows = false;
+  let active: { run: RefreshRun; completion: Promise<void> } | null = null;
 
   async function findUnchangedIds(shows: ShowFetchState[]): Promise<number[]> {
     const now = clock.getNow();
@@ -69,13 +73,16 @@ export function createRefreshService(
   }
 
   /** Resolves to whether every show was updated. */
-  async function updateShows(shows: ShowFetchState[]): Promise<boolean> {
+  async function updateShows(
+    run: RefreshRun,
+    shows: ShowFetchState[],
+  ): Promise<boolean> {
     let completedCount = 0;
     let successCount = 0;
     let outageCount = 0;
 
     async function updateOneShow(showId: number): Promise<void> {
-      if (isCancelled || outageCount >= MAX_CONSECUTIVE_OUTAGES) return;
+      if (run.isCancelled || outageCount >= MAX_CONSECUTIVE_OUTAGES) return;
       try {
         await showUpdates.updateShow(showId, "background");
         successCount += 1;
@@ -101,49 +108,54 @@ export function createRefreshService(
     return successCount === shows.length;
   }
 
-  async function updateLibrary(mode: RefreshMode): Promise<boolean> {
+  async function updateLibrary(run: RefreshRun): Promise<boolean> {
     if (!(await context.checkIsOnline())) return false;
     const shows = await database.runQuery(listFetchStates);
     const unchangedIds = new Set(
-      mode === "all" ? [] : await findUnchangedIds(shows),
+      run.mode === "all" ? [] : await findUnchangedIds(shows),
     );
-    hasSkippedShows = unchangedIds.size > 0;
+    run.hasSkippedShows = unchangedIds.size > 0;
     const isComplete = await updateShows(
+      run,
       shows.filter(({ id }) => !unchangedIds.has(id)),
     );
-    if (isComplete && !isCancelled)
+    if (isComplete && !run.isCancelled)
       await settings.saveChanges({ lastRefreshAt: clock.getNow() });
     return isComplete;
   }
 
-  async function runRefresh(mode: RefreshMode): Promise<void> {
-    isCancelled = false;
-    hasSkippedShows = false;
+  async function runRefresh(run: RefreshRun): Promise<void> {
     statusStore.setState({
       progress: { completedCount: 0, totalCount: 0 },
       hasFailed: false,
     });
-    const isComplete = await updateLibrary(mode).catch(() => false);
+    const isComplete = await updateLibrary(run).catch(() => false);
     await changes.publishChange();
-    activeRun = null;
+    active = null;
     statusStore.setState({
       progress: null,
-      hasFailed: !isComplete && !isCancelled,
+      hasFailed: !isComplete && !run.isCancelled,
     });
   }
 
   async function refreshLibrary(mode: RefreshMode = "changed"): Promise<void> {
-    activeRun ??= runRefresh(mode);
-    await activeRun;
+    if (!active) {
+      const newRun = { mode, isCancelled: false, hasSkippedShows: false };
+      active = { run: newRun, completion: runRefresh(newRun) };
+    }
+    const { run, completion } = active;
+    if (run.isCancelled) return completion.then(() => refreshLibrary(mode));
+    await completion;
     // The joined run fetched only the changed shows, and this caller asked for all.
-    if (mode === "all" && hasSkippedShows) await refreshLibrary("all");
+    if (mode === "all" && run.hasSkippedShows && !run.isCancelled)
+      await refreshLibrary("all");
   }
 
   return {
     statusStore,
     refreshLibrary,
     cancelRefresh() {
-      isCancelled = true;
+      if (active) active.run.isCancelled = true;
       statusStore.setState({ hasFailed: false });
     },
   };

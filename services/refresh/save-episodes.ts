@@ -14,12 +14,14 @@ export async function saveEpisodes(
   sql: SqlConnection,
   show: Show,
   episodes: CatalogueEpisode[],
-  fetchedAt: Timestamp,
+  now: Timestamp,
+  requestedAt = now,
 ): Promise<void> {
-  await recordShowFetched(sql, show.id, fetchedAt);
   // An empty answer is more likely a catalogue fault than the end of a watched show.
+  // It does not count as a fetch, so that the next refresh asks again.
   if (episodes.length === 0 && (await countMarks(sql, show.id)) > 0) return;
 
+  await recordShowFetched(sql, show.id, requestedAt);
   const removedIds = await listEpisodeIdsExcept(
     sql,
     show.id,
@@ -32,7 +34,7 @@ export async function saveEpisodes(
 
   await insertMarks(
     sql,
-    transferMarks(previousEpisodes, episodes, show.timeOverride, fetchedAt),
+    transferMarks(previousEpisodes, episodes, show.timeOverride, now),
   );
   await deleteEpisodes(sql, removedIds);
 }

@@ -1,11 +1,16 @@
-import { insertDateNotice } from "@/database/date-notice.table";
+import { insertDateNotice, isShowUpcoming } from "@/database/date-notice.table";
 import { hasFutureAirstamp } from "@/database/episode.table";
 import {
   findShow,
   recordShowUnlisted,
   updateShowRecord,
 } from "@/database/show.table";
-import { isCatalogueError, type RequestPriority, type Show } from "@/model";
+import {
+  type CatalogueEpisode,
+  isCatalogueError,
+  type RequestPriority,
+  type Show,
+} from "@/model";
 import { isRecordExpired } from "@/utils";
 
 import type { ChangeService } from "../change.service";
@@ -18,41 +23,57 @@ export type ShowUpdateService = {
 };
 
 export function createShowUpdateService(
-  { catalogue, clock, database }: ServiceContext,
+  { catalogue, clock, database, getScope }: ServiceContext,
   changes: ChangeService,
 ): ShowUpdateService {
+  /** True when the record has expired, or the show has gained or lost its future dates. */
+  async function shouldFetchRecord(
+    show: Show,
+    episodes: CatalogueEpisode[],
+  ): Promise<boolean> {
+    const now = clock.getNow();
+    if (isRecordExpired(show, now)) return true;
+    if (show.lastFetchedAt === null) return false;
+    const isDated = episodes.some(
+      ({ airstamp }) => airstamp !== null && airstamp > now,
+    );
+    // A show also loses its dates when its finale airs between two fetches.
+    const comparedAt = isDated ? now : show.lastFetchedAt;
+    const wasDated = await database.runQuery((sql) =>
+      hasFutureAirstamp(sql, show.id, comparedAt),
+    );
+    return isDated !== wasDated;
+  }
+
   async function fetchAndSave(
     show: Show,
     priority: RequestPriority,
   ): Promise<void> {
+    // Read first, because a suspended app receives the answer hours after it was sent.
+    const requestedAt = clock.getNow();
     const episodes = await catalogue.fetchEpisodes(show.id, priority);
-    const now = clock.getNow();
-    const isDated = episodes.some(
-      ({ airstamp }) => airstamp !== null && airstamp > now,
-    );
-    const wasDated = await database.runQuery((sql) =>
-      hasFutureAirstamp(sql, show.id, now),
-    );
-    const hasDatingChanged =
-      show.lastFetchedAt !== null && isDated !== wasDated;
-    const record =
-      hasDatingChanged || isRecordExpired(show, now)
-        ? await catalogue.fetchShow(show.id, priority)
-        : null;
+    const record = (await shouldFetchRecord(show, episodes))
+      ? await catalogue.fetchShow(show.id, priority)
+      : null;
 
     await changes.commitChange(async (sql) => {
       // The show may have been unstarred, edited or updated during the requests.
       const current = await findShow(sql, show.id);
       if (!current) return;
-      if (
-        isDated &&
+      const hasNewerAnswer =
+        current.lastFetchedAt !== show.lastFetchedAt &&
+        (current.lastFetchedAt ?? 0) > requestedAt;
+      if (hasNewerAnswer) return;
+
+      const scope = getScope();
+      const wasUndated =
         current.lastFetchedAt !== null &&
-        !(await hasFutureAirstamp(sql, show.id, now))
-      ) {
-        await insertDateNotice(sql, show.id, clock.getNow());
-      }
-      if (record) await updateShowRecord(sql, { ...record, id: show.id }, now);
-      await saveEpisodes(sql, current, episodes, now);
+        !(await isShowUpcoming(sql, scope, show.id));
+      if (record)
+        await updateShowRecord(sql, { ...record, id: show.id }, requestedAt);
+      await saveEpisodes(sql, current, episodes, scope.now, requestedAt);
+      if (wasUndated && (await isShowUpcoming(sql, scope, show.id)))
+        await insertDateNotice(sql, show.id, scope.now);
     });
   }
 
