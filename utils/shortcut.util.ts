@@ -1,9 +1,23 @@
 import type { DatedEpisode, Shortcut, TimeContext } from "@/model";
 
 import { formatShortCode } from "./episode-label.util";
-import { formatAirTime, formatWeekdayOrDate } from "./time-format.util";
+import {
+  formatDateTime,
+  formatWeekdayOrDate,
+  getListedDate,
+} from "./time-format.util";
 
 const MIN_NAME_LENGTH = 8;
+
+/** An all-day date can be yesterday's, whose weekday would read as six days ahead. */
+function formatShortcutTime(
+  episode: DatedEpisode,
+  context: TimeContext,
+): string {
+  return episode.allDayDate
+    ? formatWeekdayOrDate(getListedDate(episode, context), context)
+    : formatDateTime(episode.airsAt, context, formatWeekdayOrDate);
+}
 
 export function buildShortcuts(
   episodes: DatedEpisode[],
@@ -13,7 +27,7 @@ export function buildShortcuts(
     return [{ name: "Search shows", detail: null, route: "/search" }];
   return episodes.map((episode) => ({
     name: episode.showName,
-    detail: `${formatShortCode(episode)} ${formatAirTime(episode, context, formatWeekdayOrDate)}`,
+    detail: `${formatShortCode(episode)} ${formatShortcutTime(episode, context)}`,
     route: `/episode/${episode.id}`,
   }));
 }
