@@ -77,7 +77,7 @@ export function buildEntry(
   return {
     show: buildShow(showId, name, showOverrides),
     episodes: airTimes.map((airsAt, index) =>
-      buildEpisode(showId * 100 + index + 1, airsAt),
+      buildEpisode(showId * 100 + index + 1, airsAt, { number: index + 1 }),
     ),
   };
 }

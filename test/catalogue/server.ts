@@ -28,6 +28,7 @@ export type CatalogueServer = {
   entries: Map<number, CatalogueEntry>;
   /** The path and query of each API request received. */
   requests: string[];
+  lastUserAgent?: string;
   /** Runs before each answer is sent. It may delay the answer, or replace it with a fault. */
   interceptRequest: (request: string) => Fault | void | Promise<Fault | void>;
   /** Adds or replaces a show, and stamps it as updated now. */
@@ -79,6 +80,7 @@ export async function startCatalogueServer({
     }
 
     catalogue.requests.push(pathname + search);
+    catalogue.lastUserAgent = request.headers["user-agent"];
     const { status, body, location } = routeRequest(
       data,
       pathname,
