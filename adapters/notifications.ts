@@ -1,4 +1,5 @@
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 
 import { SECOND_MS } from "@/constants/durations";
 import type {
@@ -12,13 +13,22 @@ const CHANNEL_ID = "episodes";
 /** Android drops a trigger date that has passed, and iOS rejects it. */
 const MIN_TRIGGER_DELAY_MS = 5 * SECOND_MS;
 
-function convertPermission({
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== "android") return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+async function resolvePermission({
   granted,
+  status,
   canAskAgain,
-}: Notifications.NotificationPermissionsStatus): AlertPermission {
-  if (granted) return "granted";
+}: Notifications.NotificationPermissionsStatus): Promise<AlertPermission> {
   // Android reports "denied" before it has ever asked, so `status` cannot decide.
-  return canAskAgain ? "undetermined" : "denied";
+  if (!granted) return canAskAgain ? "undetermined" : "denied";
+  // On Android, `granted` stays true when the app's notifications or its channel are switched off.
+  const isBlocked = status === "denied" || (await isChannelBlocked());
+  return isBlocked ? "denied" : "granted";
 }
 
 /** Call at module scope: an alert that arrives with no handler set is dropped. */
@@ -34,9 +44,9 @@ export function createNotificationScheduler(): AlertScheduler {
 
   let hasChannel = false;
 
-  /** Android needs the channel before it prompts or delivers. iOS ignores the call. */
+  /** Android needs the channel before it prompts or delivers. */
   async function ensureChannel(): Promise<void> {
-    if (hasChannel) return;
+    if (hasChannel || Platform.OS !== "android") return;
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
       name: "Episode alerts",
       importance: Notifications.AndroidImportance.HIGH,
@@ -47,9 +57,11 @@ export function createNotificationScheduler(): AlertScheduler {
   return {
     async schedule(episodeId, fireAt, text, kind) {
       await ensureChannel();
+      // iOS takes `data` as a property list, which has no null.
+      const data = episodeId === null ? { fireAt } : { episodeId, fireAt };
       await Notifications.scheduleNotificationAsync({
         identifier: createNotificationId(kind, episodeId),
-        content: { body: text, sound: true, data: { episodeId, fireAt } },
+        content: { body: text, sound: true, data },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: Math.max(fireAt, Date.now() + MIN_TRIGGER_DELAY_MS),
@@ -62,10 +74,10 @@ export function createNotificationScheduler(): AlertScheduler {
     cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
     async requestPermission() {
       await ensureChannel();
-      return convertPermission(await Notifications.requestPermissionsAsync());
+      return resolvePermission(await Notifications.requestPermissionsAsync());
     },
     getPermission: async () =>
-      convertPermission(await Notifications.getPermissionsAsync()),
+      resolvePermission(await Notifications.getPermissionsAsync()),
   };
 }
 
