@@ -9,8 +9,8 @@ const moduleNameMapper = {
   "^axios$": require.resolve("axios"),
 };
 
-function createTransform(platform) {
-  const caller = { name: "metro", bundler: "jest", platform };
+function createTransform(platform, callerOptions) {
+  const caller = { name: "metro", bundler: "jest", platform, ...callerOptions };
   return {
     "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"], caller }],
   };
@@ -32,7 +32,8 @@ function createNativeProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/test/native/**/*.test.{ts,tsx}"],
-    transform: createTransform(platform),
+    // As in a release build, so that a wrongly memoized value fails a test.
+    transform: createTransform(platform, { supportsReactCompiler: true }),
     transformIgnorePatterns: nativePreset.transformIgnorePatterns.map(
       (pattern) => pattern.replace("(?!(", `(?!(${ESM_ONLY_PACKAGES}|`),
     ),
