@@ -32,12 +32,9 @@ export default function RootLayout(): ReactElement {
         }}
       >
         <Stack.Screen name="(tabs)" />
-        {/* Not a native modal: on iOS, every screen opened from one becomes a modal too. */}
+        {/* A native iOS modal would cover toasts, and make each screen opened from it a modal too. */}
         <Stack.Screen name="search" options={{ animation: modalAnimation }} />
-        <Stack.Screen
-          name="paywall"
-          options={{ presentation: "modal", animation: modalAnimation }}
-        />
+        <Stack.Screen name="paywall" options={{ animation: modalAnimation }} />
       </Stack>
     </ThemeProvider>
   );

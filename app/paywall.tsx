@@ -6,7 +6,6 @@ import { PurchaseControls } from "@/components/paywall/purchase-controls";
 import { RoundButton } from "@/components/ui/round-button";
 import { ScreenCard } from "@/components/ui/screen-card";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { ToastHost } from "@/components/ui/toast-host";
 import { SPACING } from "@/constants/layout";
 import { goBack } from "@/hooks/navigation";
 import { usePaywall } from "@/hooks/use-paywall";
@@ -22,19 +21,16 @@ export default function PaywallScreen(): ReactElement {
     : `Upgrade to ${paywall.purpose ?? "star as many as you like"}.`;
 
   return (
-    <>
-      <ScreenCard
-        actions={<RoundButton glyph="close" label="Close" onPress={goBack} />}
-      >
-        <ScrollContent>
-          <PlanComparison callToAction={callToAction} />
-          <View style={styles.footer}>
-            {!isUnlimited && <PurchaseControls paywall={paywall} />}
-          </View>
-        </ScrollContent>
-      </ScreenCard>
-      <ToastHost position="top" />
-    </>
+    <ScreenCard
+      actions={<RoundButton glyph="close" label="Close" onPress={goBack} />}
+    >
+      <ScrollContent>
+        <PlanComparison callToAction={callToAction} />
+        <View style={styles.footer}>
+          {!isUnlimited && <PurchaseControls paywall={paywall} />}
+        </View>
+      </ScrollContent>
+    </ScreenCard>
   );
 }
 

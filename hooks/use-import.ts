@@ -36,7 +36,7 @@ function describeError(error: unknown): ImportState {
 }
 
 export function useImport(): ImportFlow {
-  const { imports } = useServices();
+  const { imports, refresh } = useServices();
   const [state, setState] = useState<ImportState>({ step: "idle" });
   const controllerRef = useRef<AbortController>(null);
 
@@ -69,11 +69,14 @@ export function useImport(): ImportFlow {
     plan: ImportPlan,
     options: ImportOptions,
   ): Promise<ImportState> {
-    return {
-      step: "result",
+    const results = await imports.runImport(
       plan,
-      results: await imports.runImport(plan, options, startStep("merging")),
-    };
+      options,
+      startStep("merging"),
+    );
+    // A backup's air times are as old as the backup.
+    if (plan.preferences) void refresh.refreshLibrary();
+    return { step: "result", plan, results };
   }
 
   return {

@@ -1,3 +1,4 @@
+import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
 
 import type { Services } from "@/services";
@@ -6,6 +7,9 @@ type Startup =
   | { status: "loading" }
   | { status: "ready"; services: Services }
   | { status: "failed"; error: unknown };
+
+// Covers the time until the database is open.
+void SplashScreen.preventAutoHideAsync();
 
 export function useStartup(servicesPromise: Promise<Services>): Startup {
   const [startup, setStartup] = useState<Startup>({ status: "loading" });
@@ -17,6 +21,10 @@ export function useStartup(servicesPromise: Promise<Services>): Startup {
       (error) => setStartup({ status: "failed", error }),
     );
   }, [servicesPromise]);
+
+  useEffect(() => {
+    if (startup.status !== "loading") SplashScreen.hide();
+  }, [startup.status]);
 
   return startup;
 }

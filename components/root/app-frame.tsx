@@ -1,7 +1,7 @@
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type PropsWithChildren, type ReactElement, useEffect } from "react";
-import { useColorScheme } from "react-native";
+import { KeyboardAvoidingView, Platform, useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import {
   initialWindowMetrics,
@@ -30,8 +30,14 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
         }}
       >
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          {children}
-          <ToastHost />
+          {/* Android draws edge to edge, so the window does not shrink for the keyboard. */}
+          <KeyboardAvoidingView
+            behavior={Platform.select({ android: "height" })}
+            style={{ flex: 1 }}
+          >
+            {children}
+            <ToastHost />
+          </KeyboardAvoidingView>
           <StatusBar style="auto" />
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -1,5 +1,4 @@
-import { hide as hideSplashScreen } from "expo-splash-screen";
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 
 import { MessageState } from "@/components/ui/message-state";
 import { ScreenCard } from "@/components/ui/screen-card";
@@ -23,11 +22,6 @@ const MESSAGES = {
 };
 
 export function StartupFailure({ error }: { error: unknown }): ReactElement {
-  // The router, which normally hides the splash screen, is never mounted.
-  useEffect(() => {
-    hideSplashScreen();
-  }, []);
-
   return (
     <ScreenCard title="Cuelight">
       <MessageState

@@ -78,6 +78,7 @@ export function ShowList(): ReactElement {
         <GroupedList
           groups={[{ items: shows.map((show) => ({ id: show.showId, show })) }]}
           renderItem={({ show }) => <ShowRow show={show} />}
+          scrollResetKey={filter}
           onEndReached={loadMore}
           onRefresh={refreshChanged}
         />

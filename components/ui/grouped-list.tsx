@@ -1,6 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useState } from "react";
-import { RefreshControl, StyleSheet, View } from "react-native";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import { RefreshControl, StyleSheet } from "react-native";
 
 import { SPACING } from "@/constants/layout";
 import { usePalette } from "@/hooks/use-palette";
@@ -8,6 +8,9 @@ import { usePalette } from "@/hooks/use-palette";
 import { ListViewport } from "./list-viewport";
 import { OutlinedCell } from "./outlined-group";
 import { Section } from "./section";
+
+/** How far beyond the screen rows are mounted, in points. */
+const DRAW_DISTANCE = 150;
 
 /** `kind` lets the list recycle a row only as another row of the same layout. */
 type ListItem = { id: number; kind?: string };
@@ -17,6 +20,8 @@ export type ListGroup<Item> = { title?: string; items: Item[] };
 type GroupedListProps<Item> = {
   groups: ListGroup<Item>[];
   header?: ReactElement;
+  /** The list scrolls to its top when this changes. */
+  scrollResetKey?: unknown;
   renderItem(item: Item): ReactElement;
   onEndReached?(): void;
   onRefresh?(): Promise<void>;
@@ -44,12 +49,18 @@ function flattenGroups<Item>(groups: ListGroup<Item>[]): Cell<Item>[] {
 export function GroupedList<Item extends ListItem>({
   groups,
   header,
+  scrollResetKey,
   renderItem,
   onEndReached,
   onRefresh,
 }: GroupedListProps<Item>): ReactElement {
   const palette = usePalette();
   const [isPulled, setIsPulled] = useState(false);
+  const listRef = useRef<FlashListRef<Cell<Item>>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
 
   async function onPull(): Promise<void> {
     setIsPulled(true);
@@ -64,20 +75,21 @@ export function GroupedList<Item extends ListItem>({
     isLast,
   }: Cell<Item>): ReactElement {
     const cell = (
-      <OutlinedCell isFirst={isFirst} isLast={isLast}>
+      <OutlinedCell
+        isFirst={isFirst}
+        isLast={isLast}
+        style={isLast && styles.groupEnd}
+      >
         {renderItem(item)}
       </OutlinedCell>
     );
-    return (
-      <View style={isLast && styles.groupEnd}>
-        {isFirst && title ? <Section title={title}>{cell}</Section> : cell}
-      </View>
-    );
+    return isFirst && title ? <Section title={title}>{cell}</Section> : cell;
   }
 
   return (
     <ListViewport>
       <FlashList
+        ref={listRef}
         data={flattenGroups(groups)}
         renderItem={({ item: cell }) => renderCell(cell)}
         keyExtractor={({ item }) => `${item.kind}-${item.id}`}
@@ -85,7 +97,8 @@ export function GroupedList<Item extends ListItem>({
           `${item.kind}-${Boolean(isFirst && title)}`
         }
         ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.groupEnd}
+        ListHeaderComponentStyle={styles.header}
+        drawDistance={DRAW_DISTANCE}
         onEndReached={onEndReached}
         onEndReachedThreshold={1}
         // By default the list would scroll to hide a row that is inserted at the top.
@@ -97,9 +110,11 @@ export function GroupedList<Item extends ListItem>({
               onRefresh={onPull}
               tintColor={palette.tint}
               colors={[palette.tint]}
+              progressBackgroundColor={palette.card}
             />
           )
         }
+        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         showsVerticalScrollIndicator={false}
@@ -110,6 +125,7 @@ export function GroupedList<Item extends ListItem>({
 }
 
 const styles = StyleSheet.create({
-  groupEnd: { paddingBottom: SPACING.large },
+  header: { paddingBottom: SPACING.large },
+  groupEnd: { marginBottom: SPACING.large },
   content: { paddingBottom: SPACING.small },
 });

@@ -1,5 +1,5 @@
 import { Children, type PropsWithChildren, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { RADIUS } from "@/constants/layout";
 import { usePalette } from "@/hooks/use-palette";
@@ -7,12 +7,14 @@ import { usePalette } from "@/hooks/use-palette";
 type OutlinedCellProps = PropsWithChildren<{
   isFirst: boolean;
   isLast: boolean;
+  style?: StyleProp<ViewStyle>;
 }>;
 
 /** One row's share of a group's outline, for lists that mount rows separately. */
 export function OutlinedCell({
   isFirst,
   isLast,
+  style,
   children,
 }: OutlinedCellProps): ReactElement {
   const palette = usePalette();
@@ -23,6 +25,7 @@ export function OutlinedCell({
         isFirst && styles.first,
         isLast && styles.last,
         { borderColor: palette.line },
+        style,
       ]}
     >
       {children}

@@ -6,6 +6,7 @@ import { SPACING } from "@/constants/layout";
 export function ScrollContent({ children }: PropsWithChildren): ReactElement {
   return (
     <ScrollView
+      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}

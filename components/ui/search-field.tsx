@@ -36,7 +36,7 @@ export function SearchField({
         autoCorrect={false}
         returnKeyType="search"
         maxLength={MAX_TEXT_LENGTH}
-        cursorColor={palette.tint}
+        selectionColor={palette.tint}
         style={[
           styles.input,
           text !== "" && styles.clearableInput,

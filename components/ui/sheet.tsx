@@ -1,5 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { type PropsWithChildren, type ReactElement, useRef } from "react";
+import { usePathname } from "expo-router";
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useRef,
+  useState,
+} from "react";
 import {
   Modal,
   Pressable,
@@ -39,6 +46,13 @@ export function Sheet({
   const { width } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
   const marginHorizontal = Math.max(0, (width - MAX_CARD_WIDTH) / 2);
+  const pathname = usePathname();
+  const [openingPathname] = useState(pathname);
+
+  // An alert or a shortcut can open another screen underneath.
+  useEffect(() => {
+    if (pathname !== openingPathname) onClose();
+  }, [pathname, openingPathname, onClose]);
 
   return (
     <Modal

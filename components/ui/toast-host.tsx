@@ -53,19 +53,13 @@ const TOAST_CONFIG: ToastConfig = {
   pill: (parameters) => <ToastPill {...parameters} />,
 };
 
-/** A modal screen mounts its own host, because on iOS it covers the root one. */
-export function ToastHost({
-  position = "bottom",
-}: {
-  position?: "top" | "bottom";
-}): ReactElement {
+export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Toast
       config={TOAST_CONFIG}
       type="pill"
-      position={position}
-      topOffset={insets.top + 80}
+      position="bottom"
       bottomOffset={insets.bottom + TAB_BAR_HEIGHT + SPACING.large}
     />
   );
