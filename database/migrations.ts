@@ -41,6 +41,7 @@ const INITIAL_SCHEMA = `
   );
   CREATE INDEX episode_by_time ON episode (airsAt, showId, season, number);
   CREATE INDEX episode_by_show ON episode (showId, airsAt, season, number, id, runtimeMin);
+  CREATE INDEX special_episode ON episode (id) WHERE number IS NULL;
   CREATE INDEX episode_by_season ON episode (showId, season, airsAt, number);
 
   CREATE TABLE watch_mark (

@@ -89,7 +89,7 @@ export function createLibraryService({
       );
       months.push({
         firstDate,
-        colorCounts: await countMarksByColor(sql, start, end),
+        colorCounts: await countMarksByColor(sql, getScope(), start, end),
       });
     }
     return months;

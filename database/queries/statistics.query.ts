@@ -7,7 +7,7 @@ import type {
   WatchTotals,
 } from "@/model";
 
-import { SHOW_IDENTITY_COLUMNS } from "../fragments";
+import { bindScope, SHOW_IDENTITY_COLUMNS } from "../fragments";
 import { recomputeStaleProgress } from "../show-progress.table";
 
 export async function getWatchTotals(
@@ -43,13 +43,16 @@ export async function listMostWatchedShows(
 /** Counts the marks made from `start` up to but excluding `end`. */
 export function countMarksByColor(
   sql: SqlConnection,
+  scope: LibraryScope,
   start: Timestamp,
   end: Timestamp,
 ): Promise<ColorCount[]> {
   return sql.getAllAsync(
     `SELECT colorIndex, count(*) AS episodeCount
      FROM watch_mark CROSS JOIN show ON show.id = watch_mark.showId
-     WHERE watchedAt >= $start AND watchedAt < $end GROUP BY colorIndex`,
-    { $start: start, $end: end },
+     WHERE watchedAt >= $start AND watchedAt < $end
+       AND NOT ($hidesSpecials AND episodeId IN (SELECT id FROM episode WHERE number IS NULL))
+     GROUP BY colorIndex`,
+    { ...bindScope(scope), $start: start, $end: end },
   );
 }
