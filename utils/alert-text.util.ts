@@ -1,4 +1,4 @@
-import type { DatedEpisode, TimeContext } from "@/model";
+import type { DatedEpisode, IsoDate, TimeContext } from "@/model";
 
 import { formatShortCode } from "./episode-label.util";
 import {
@@ -7,6 +7,10 @@ import {
   formatInlineDate,
 } from "./time-format.util";
 import { getLocalDate } from "./time-zone.util";
+
+function getAirDate(episode: DatedEpisode, { timeZone }: TimeContext): IsoDate {
+  return episode.allDayDate ?? getLocalDate(episode.airsAt, timeZone);
+}
 
 /** `context.now` is the time at which the alert fires. */
 export function formatAiringText(
@@ -19,8 +23,9 @@ export function formatAiringText(
   const subject = `${first.showName} ${formatShortCode(first)}${others}`;
   const presentVerb = otherCount > 0 ? "air" : "airs";
 
-  if (first.allDayDate) {
-    return `${subject} ${presentVerb} ${formatInlineDate(first.allDayDate, context)}`;
+  // A clock time would read as the time of every episode in the alert.
+  if (episodes.some(({ allDayDate }) => allDayDate !== null)) {
+    return `${subject} ${presentVerb} ${formatInlineDate(getAirDate(first, context), context)}`;
   }
   const verb = context.now > first.airsAt ? "aired" : presentVerb;
   return `${subject} ${verb} at ${formatClockTime(first.airsAt, context)}`;
@@ -30,8 +35,7 @@ export function formatNewDateText(
   episode: DatedEpisode,
   context: TimeContext,
 ): string {
-  const date =
-    episode.allDayDate ?? getLocalDate(episode.airsAt, context.timeZone);
+  const date = getAirDate(episode, context);
   return `New date: ${episode.showName} ${formatShortCode(episode)} airs ${formatDate(date, context)}`;
 }
 

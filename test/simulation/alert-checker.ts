@@ -47,9 +47,10 @@ export function createAlertChecker(
   }
 
   function checkText({ text }: PendingAlert, { show, airings }: ExpectedAlert) {
-    const [{ episode, airsAt }] = airings;
+    const [{ airsAt }] = airings;
     const hasTime =
-      episode.airtime !== "" || show.timeOverride?.kind === "fixed";
+      show.timeOverride?.kind === "fixed" ||
+      airings.every(({ episode }) => episode.airtime !== "");
     const expectedTime = hasTime
       ? formatTime(readWallClock(airsAt, state.timeZone))
       : undefined;

@@ -37,6 +37,12 @@ test.each([
     [{ airtime: undefined }],
     "S1E1 airs at 20:00",
   ],
+  [
+    "a drop with one unannounced time",
+    [NINE_AM, NINE_AM],
+    [{}, NO_TIME],
+    "S1E1 and 1 more air today",
+  ],
   ["a special", [TONIGHT], [{ number: null }], "S1 Special airs at 20:00"],
   ["a year season", [TONIGHT], [{ season: 2027 }], "S2027E1 airs at 20:00"],
 ])(
