@@ -24,7 +24,7 @@ const VALUE_COLUMNS = [
   "airsAt",
   "allDayDate",
   "summaryHtml",
-];
+] as const;
 const INCOMING_VALUES = VALUE_COLUMNS.map(
   (column) => `excluded.${column}`,
 ).join();
@@ -32,7 +32,7 @@ const INCOMING_VALUES = VALUE_COLUMNS.map(
 // "WHERE true" stops SQLite from parsing ON CONFLICT as a join constraint.
 const UPSERT_CHANGED_ROWS = `
   INSERT INTO episode (id, ${VALUE_COLUMNS.join()})
-  SELECT value ->> 'id', ${VALUE_COLUMNS.map((column) => `value ->> '${column}'`).join()}
+  SELECT value ->> 0, ${VALUE_COLUMNS.map((_, index) => `value ->> ${index + 1}`).join()}
   FROM json_each($rows) WHERE true
   ON CONFLICT (id) DO UPDATE SET (${VALUE_COLUMNS.join()}) = (${INCOMING_VALUES})
   WHERE (${VALUE_COLUMNS.join()}) IS NOT (${INCOMING_VALUES})`;
@@ -45,11 +45,15 @@ export async function upsertEpisodes(
   timeOverride: TimeOverride | null,
 ): Promise<void> {
   for (const chunk of splitIntoChunks(episodes, ROWS_PER_STATEMENT)) {
-    const rows = chunk.map((episode) => ({
-      ...episode,
-      ...computeAirTime(episode, timeOverride),
-      showId,
-    }));
+    const rows = chunk.map((episode) => {
+      const row = {
+        summaryHtml: null,
+        ...episode,
+        ...computeAirTime(episode, timeOverride),
+        showId,
+      };
+      return [row.id, ...VALUE_COLUMNS.map((column) => row[column])];
+    });
     await sql.runAsync(UPSERT_CHANGED_ROWS, { $rows: JSON.stringify(rows) });
   }
 }

@@ -9,11 +9,16 @@ import { useServices } from "./use-services";
 /** A longer season opens with this many episodes, and offers the rest. */
 const INITIAL_EPISODE_LIMIT = 60;
 
+/** With this many seasons before the one in progress, they wait behind one row. */
+const MIN_HIDDEN_SEASON_COUNT = 4;
+
 /** The episode limit of each open season. */
 type EpisodeLimits = Record<number, number>;
 
 type Seasons = {
   seasons: SeasonView[];
+  hiddenSeasonCount: number;
+  showEarlierSeasons(): void;
   toggleSeason(season: number): void;
   showWholeSeason(season: number): void;
 };
@@ -26,12 +31,18 @@ export function useSeasons({
 }: ShowView): Seasons {
   const { library } = useServices();
   const [storedLimits, setLimits] = useState<EpisodeLimits | null>(null);
+  const [firstShownSeason, setFirstShownSeason] = useState(-Infinity);
   const limits = storedLimits ?? {};
+  const countSeasonsBefore = (laterSeason: number): number =>
+    outline.seasons.filter(({ season }) => season < laterSeason).length;
 
   // Chosen once, so that marking episodes does not fold the season being read.
   const seasonInProgress = findSeasonInProgress(outline.seasons);
   if (storedLimits === null && seasonInProgress !== undefined) {
     setLimits({ [seasonInProgress]: INITIAL_EPISODE_LIMIT });
+    if (countSeasonsBefore(seasonInProgress) >= MIN_HIDDEN_SEASON_COUNT) {
+      setFirstShownSeason(seasonInProgress);
+    }
   }
 
   const storedEpisodes = useLibraryQuery(
@@ -52,8 +63,11 @@ export function useSeasons({
       .slice(0, limits[season]);
   }
 
+  const hiddenSeasonCount = countSeasonsBefore(firstShownSeason);
   return {
-    seasons: outline.seasons.map((summary) => ({
+    hiddenSeasonCount,
+    showEarlierSeasons: () => setFirstShownSeason(-Infinity),
+    seasons: outline.seasons.slice(hiddenSeasonCount).map((summary) => ({
       ...summary,
       episodes: getOpenEpisodes(summary.season),
     })),

@@ -24,7 +24,8 @@ export type EpisodeAlertState =
         | "notPermitted"
         | "excludedByShow"
         | "sent"
-        | "tooLate";
+        | "tooLate"
+        | "failed";
     };
 
 export type StarOutcome = "starred" | "starredWithoutEpisodes" | "limitReached";

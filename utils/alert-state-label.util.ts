@@ -23,6 +23,10 @@ const LABELS_WITHOUT_TIME = {
     title: "No alert",
     detail: "This show's alert setting leaves it out",
   },
+  failed: {
+    title: "No alert yet",
+    detail: "It couldn't be scheduled. Cuelight will keep trying.",
+  },
   tooLate: { title: "No alert", detail: "Its alert time has already passed" },
 };
 

@@ -16,3 +16,7 @@ export function coalesceRuns(task: () => Promise<void>): () => Promise<void> {
     return queuedRun;
   };
 }
+
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
+}

@@ -8,6 +8,9 @@ import type { IsoDate, Timestamp, WallTime } from "@/model";
 dayjs.extend(utcPlugin);
 
 const ISO_DATE_FORMAT = "YYYY-MM-DD";
+const MAX_CACHED_OFFSETS = 2000;
+
+const offsetCache = new Map<string, number>();
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
@@ -28,7 +31,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
-function getZoneOffset(instant: Timestamp, timeZone: string): number {
+function computeZoneOffset(instant: Timestamp, timeZone: string): number {
   const [month, day, year, hour, minute, second] = getFormatter(timeZone)
     .format(instant)
     .split(/\D+/)
@@ -38,6 +41,15 @@ function getZoneOffset(instant: Timestamp, timeZone: string): number {
   return (
     Date.UTC(year, month - 1, day, hour % 24, minute, second) - wholeSecond
   );
+}
+
+/** Cached, because Intl is slow and every plan and row asks about the same few instants. */
+function getZoneOffset(instant: Timestamp, timeZone: string): number {
+  const key = `${timeZone} ${instant}`;
+  const offset = offsetCache.get(key) ?? computeZoneOffset(instant, timeZone);
+  if (offsetCache.size >= MAX_CACHED_OFFSETS) offsetCache.clear();
+  offsetCache.set(key, offset);
+  return offset;
 }
 
 /** Returns a UTC dayjs whose fields read as the wall clock in `timeZone`. */

@@ -1,13 +1,15 @@
 import { AxiosError, create as createAxios, isAxiosError } from "axios";
-import type { ZodType } from "zod";
+import { z, type ZodType } from "zod";
 
 import {
   type Catalogue,
+  type CatalogueEpisode,
   CatalogueError,
   type CatalogueErrorKind,
   isCatalogueError,
   type RequestPriority,
 } from "@/model";
+import { splitIntoChunks, yieldToEventLoop } from "@/utils";
 
 import {
   createRequestScheduler,
@@ -22,6 +24,8 @@ import {
   streamingScheduleSchema,
   updatesSchema,
 } from "./schemas";
+
+const EPISODES_PER_TASK = 500;
 
 type CatalogueOptions = {
   baseUrl: string;
@@ -42,6 +46,33 @@ function classifyError(error: unknown): CatalogueErrorKind {
   if (!error.response) return "unreachable";
   if (error.response.status === 429) return "rateLimited";
   return error.response.status === 404 ? "notFound" : "httpError";
+}
+
+function parseBody<Result>(
+  path: string,
+  schema: ZodType<Result>,
+  body: unknown,
+): Result {
+  const result = schema.safeParse(body);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  throw new CatalogueError(
+    "invalidResponse",
+    `GET ${path} returned an invalid body at [${issue.path.join(".")}]: ${issue.message}`,
+  );
+}
+
+/** Yields between chunks, so that a list of thousands does not block taps. */
+async function parseEpisodes(
+  path: string,
+  items: unknown[],
+): Promise<CatalogueEpisode[]> {
+  const episodes: CatalogueEpisode[] = [];
+  for (const chunk of splitIntoChunks(items, EPISODES_PER_TASK)) {
+    if (episodes.length > 0) await yieldToEventLoop();
+    episodes.push(...parseBody(path, episodeListSchema, chunk));
+  }
+  return episodes;
 }
 
 export function createTvmazeCatalogue({
@@ -72,13 +103,7 @@ export function createTvmazeCatalogue({
             `GET ${path} failed: ${error.message}`,
           );
         });
-      const body = schema.safeParse(response.data);
-      if (body.success) return body.data;
-      const [issue] = body.error.issues;
-      throw new CatalogueError(
-        "invalidResponse",
-        `GET ${path} returned an invalid body at [${issue.path.join(".")}]: ${issue.message}`,
-      );
+      return parseBody(path, schema, response.data);
     }
     return scheduleRequest({
       key: JSON.stringify([path, params]),
@@ -96,11 +121,14 @@ export function createTvmazeCatalogue({
       }),
     fetchShow: (showId, priority) =>
       fetchJson(`/shows/${showId}`, showSchema, { priority }),
-    fetchEpisodes: (showId, priority) =>
-      fetchJson(`/shows/${showId}/episodes`, episodeListSchema, {
+    async fetchEpisodes(showId, priority) {
+      const path = `/shows/${showId}/episodes`;
+      const items = await fetchJson(path, z.array(z.unknown()), {
         params: { specials: 1 },
         priority,
-      }),
+      });
+      return parseEpisodes(path, items);
+    },
     fetchUpdates: (since) =>
       fetchJson("/updates/shows", updatesSchema, {
         params: { since },

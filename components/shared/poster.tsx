@@ -30,14 +30,13 @@ export function Poster({
     );
   }
   return (
-    <View aria-hidden style={frame}>
-      <Image
-        source={url}
-        recyclingKey={url}
-        onError={() => setFailedUrl(url)}
-        style={StyleSheet.absoluteFill}
-      />
-    </View>
+    <Image
+      accessibilityLabel=""
+      source={url}
+      recyclingKey={url}
+      onError={() => setFailedUrl(url)}
+      style={frame}
+    />
   );
 }
 

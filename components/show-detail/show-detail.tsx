@@ -13,6 +13,7 @@ import { ShowOverview } from "./show-overview";
 type Item = { id: number } & (
   | { kind: "header" | "markSeason" | "showAll"; season: SeasonView }
   | { kind: "episode"; episode: EpisodeItem }
+  | { kind: "earlierSeasons" }
 );
 
 function buildListGroup(
@@ -33,12 +34,32 @@ function buildListGroup(
 }
 
 export function ShowDetail({ view }: { view: ShowView }): ReactElement {
-  const { seasons, toggleSeason, showWholeSeason } = useSeasons(view);
+  const {
+    seasons,
+    hiddenSeasonCount,
+    showEarlierSeasons,
+    toggleSeason,
+    showWholeSeason,
+  } = useSeasons(view);
   const { show } = view;
   const isStarred = view.starredShow !== null;
 
+  const groups = seasons.map((season) => buildListGroup(season, isStarred));
+  if (hiddenSeasonCount > 0) {
+    groups.unshift({ items: [{ kind: "earlierSeasons", id: 0 }] });
+  }
+
   function renderItem(item: Item): ReactElement {
     switch (item.kind) {
+      case "earlierSeasons":
+        return (
+          <TextRow
+            title={`Show ${formatCount(hiddenSeasonCount, "earlier season")}`}
+            titleColor="tint"
+            glyph="expand"
+            onPress={showEarlierSeasons}
+          />
+        );
       case "header":
         return (
           <SeasonHeader
@@ -72,7 +93,7 @@ export function ShowDetail({ view }: { view: ShowView }): ReactElement {
   return (
     <GroupedList
       header={<ShowOverview view={view} />}
-      groups={seasons.map((season) => buildListGroup(season, isStarred))}
+      groups={groups}
       renderItem={renderItem}
     />
   );

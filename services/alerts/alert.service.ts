@@ -95,9 +95,9 @@ export function createAlertService(context: ServiceContext): AlertService {
     },
     async getEpisodeAlertState(episodeId) {
       await synchronizeAlerts();
-      const isPermitted = statusStore.getState().permission === "granted";
+
       return database.runQuery((sql) =>
-        readEpisodeAlertState(sql, context, episodeId, isPermitted),
+        readEpisodeAlertState(sql, context, episodeId, statusStore.getState()),
       );
     },
   };

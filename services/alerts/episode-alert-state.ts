@@ -4,7 +4,7 @@ import {
   isEpisodeAlertable,
 } from "@/database/queries/detail.query";
 import { listScheduledAlerts } from "@/database/scheduled-alert.table";
-import type { EpisodeAlertState, SqlConnection } from "@/model";
+import type { AlertStatus, EpisodeAlertState, SqlConnection } from "@/model";
 import { computeFireAt, hasAired } from "@/utils";
 
 import type { ServiceContext } from "../context";
@@ -14,7 +14,7 @@ export async function readEpisodeAlertState(
   sql: SqlConnection,
   { clock, settings, getScope }: ServiceContext,
   episodeId: number,
-  isPermitted: boolean,
+  { permission, hasFailed }: AlertStatus,
 ): Promise<EpisodeAlertState | null> {
   const episode = await findEpisodeDetail(sql, episodeId);
   if (!episode || episode.airsAt === null || episode.isWatched) return null;
@@ -33,7 +33,7 @@ export async function readEpisodeAlertState(
 
   if (hasAired(episode, clock.getNow())) return null;
   if (!settings.getState().notificationsOn) return { kind: "notificationsOff" };
-  if (!isPermitted) return { kind: "notPermitted" };
+  if (permission !== "granted") return { kind: "notPermitted" };
   if (!isAlertable) return { kind: "excludedByShow" };
 
   const firedAlerts = await listFiredAlerts(sql);
@@ -49,7 +49,6 @@ export async function readEpisodeAlertState(
     settings.getState(),
     clock.getTimeZone(),
   );
-  return fireAt > clock.getNow()
-    ? { kind: "beyondWindow", fireAt }
-    : { kind: "tooLate" };
+  if (fireAt <= clock.getNow()) return { kind: "tooLate" };
+  return hasFailed ? { kind: "failed" } : { kind: "beyondWindow", fireAt };
 }

@@ -1,4 +1,4 @@
-import { buildEntry } from "@/test/catalogue/builders";
+import { buildEntry, buildEpisode, buildShow } from "@/test/catalogue/builders";
 
 import { expect, NIGHT_OFFICE_ALERT, test } from "./support/fixtures";
 
@@ -174,6 +174,24 @@ test("a 3,000-episode list mounts few rows, also while it is covered", async ({
   expect(await app.page.getByTestId("episode-row").count()).toBeLessThan(50);
   await app.pressButton("Back");
   await expect(app.getText(/^S01E58/)).toBeInViewport();
+});
+
+test("a show with many seasons opens at the one in progress", async ({
+  app,
+}) => {
+  const episodes = Array.from({ length: 30 }, (_, index) =>
+    buildEpisode(3000 + index, Date.UTC(1997 + index, 5), {
+      season: 1997 + index,
+      number: 1,
+    }),
+  );
+  app.server.publishEntry({ show: buildShow(30, "Winter Parish"), episodes });
+  await app.openRoute("/show/30");
+  await expect(app.getText(/^S2026E01/)).toBeInViewport();
+
+  await app.pressButton("Show 29 earlier seasons");
+
+  await expect(app.getText("Season 1997")).toBeInViewport();
 });
 
 for (const [route, message] of [

@@ -6,6 +6,7 @@ test.describe("at the free limit", () => {
     await app.searchFor("studio");
     for (const name of ["One", "Two", "Three", "Four", "Five", "Six"])
       await app.pressButton(`Star Studio ${name}`);
+    await expect(app.getButton(/^Buy/)).toBeEnabled();
   });
 
   test("a sixth star opens the Paywall and is not kept", async ({ app }) => {

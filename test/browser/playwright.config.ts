@@ -16,6 +16,8 @@ export default defineConfig({
     viewport: { width: 390, height: 888 },
     locale: "en-US",
     timezoneId: "America/New_York",
+    // Waiting for sheets to slide would make each test slower.
+    contextOptions: { reducedMotion: "reduce" },
     actionTimeout: 20_000,
   },
 });

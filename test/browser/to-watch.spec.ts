@@ -3,6 +3,8 @@ import { buildEntry } from "@/test/catalogue/builders";
 import type { AppDriver } from "./support/app-driver";
 import { expect, test } from "./support/fixtures";
 
+test.use({ contextOptions: { reducedMotion: "no-preference" } });
+
 async function dragRow(
   { page, getText }: AppDriver,
   title: string,

@@ -44,6 +44,7 @@ export async function visitScreens(
   await app.openTab("Shows");
   await inspectWhenVisible("shows", "Only with unwatched");
   await visitOverlay("statistics", "Statistics", "Hours waiting", "Back");
+  await app.page.getByLabel("Filter your shows").fill("night");
   await app.openShow("The Night Office");
   await inspectWhenVisible("show", "1 of 4 watched");
   await visitOverlay("unstar", /^Unstar/, /^This removes/, "Cancel");

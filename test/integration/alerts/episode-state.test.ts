@@ -100,3 +100,14 @@ test.each([
 
   expect(await getState(harness, episodeId)).toBeNull();
 });
+
+test("an alert that the scheduler refuses is reported as failed", async () => {
+  const harness = await startLibrary();
+  jest
+    .spyOn(harness.scheduler, "schedule")
+    .mockRejectedValue(new Error("schedule rejected"));
+
+  await changeSettings(harness, { leadMinutes: 30 });
+
+  expect(await getState(harness)).toEqual({ kind: "failed" });
+});

@@ -42,6 +42,26 @@ test("the totals add the known runtimes of aired episodes", async () => {
   });
 });
 
+test("hidden specials are left out of the months, as they are of the totals", async () => {
+  const harness = await startWithStarredShows([
+    {
+      show: buildShow(1, "Harbour Lights"),
+      episodes: [
+        buildEpisode(101, addDaysToNow(-2)),
+        buildEpisode(102, addDaysToNow(-1), { number: null }),
+      ],
+    },
+  ]);
+  await markEpisodes(harness, 101, 102);
+  await harness.services.settings.changePreferences({ hidesSpecials: true });
+
+  const { months } = await harness.services.library.getStatistics();
+
+  expect(months.at(-1)?.colorCounts).toEqual([
+    { colorIndex: 0, episodeCount: 1 },
+  ]);
+});
+
 test("the most-watched shows are ranked, without unwatched ones", async () => {
   const harness = await startWithStarredShows(buildEntries(3, [-2, -1]));
   await markEpisodes(harness, 101, 301, 302);

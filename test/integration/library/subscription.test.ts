@@ -93,13 +93,11 @@ describe("a purchase", () => {
     jest
       .spyOn(harness.storage, "setItem")
       .mockRejectedValue(new Error("disk is full"));
-    jest
-      .spyOn(harness.billing, "purchase")
-      .mockResolvedValue({
-        outcome: "purchased",
-        isUnlimited: true,
-        expiresAt: null,
-      });
+    jest.spyOn(harness.billing, "purchase").mockResolvedValue({
+      outcome: "purchased",
+      isUnlimited: true,
+      expiresAt: null,
+    });
 
     await harness.services.subscription.purchaseSubscription();
 
