@@ -36,8 +36,13 @@ export function startPreviewServer(
 export function getChromiumOptions() {
   return {
     executablePath: findChromium(),
-    // No name resolves, so nothing can reach a host other than loopback.
-    args: ["--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1"],
+    args: [
+      // No name resolves, so nothing can reach a host other than loopback.
+      "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
+      // Each new context would otherwise start processes for the browser's own toolbar.
+      "--disable-features=PreloadTopChromeWebUI,WebUIOmniboxPopup,WebUIOmniboxAimPopup,InitialWebUI,SpareRendererForSitePerProcess",
+      "--disable-gpu",
+    ],
     // Gives time fields a 24-hour clock.
     env: { ...process.env, LANGUAGE: "en_GB" },
   };
