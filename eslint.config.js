@@ -43,12 +43,13 @@ const hermesRestrictions = [
     selector:
       "MemberExpression[property.name='tz'], ImportDeclaration[source.value='dayjs/plugin/timezone']",
     message:
-      "The dayjs timezone plugin is wrong on Hermes. Use time-zone.util.",
+      "The dayjs timezone plugin is wrong on Hermes. Use utils/time/time-zone.util.ts.",
   },
   {
     selector:
       "CallExpression[callee.name='dayjs'], CallExpression[callee.property.name=/^((get|set)(FullYear|Month|Date|Day|Hours|Minutes)|getTimezoneOffset|toLocale(Date|Time)String)$/]",
-    message: "Hermes caches the local zone. Pass the zone to time-zone.util.",
+    message:
+      "Hermes caches the local zone. Pass the zone to utils/time/time-zone.util.ts.",
   },
 ];
 

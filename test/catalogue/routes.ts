@@ -1,5 +1,5 @@
 import { DAY_MS } from "@/constants/durations";
-import { foldText } from "@/utils/text.util";
+import { foldText } from "@/utils/common/text.util";
 
 import type { CatalogueEntry } from "./builders";
 

@@ -8,7 +8,7 @@ import {
   readWallClock,
   skipQuietHours,
 } from "@/test/simulation/reference-time";
-import { computeFireAt } from "@/utils/alert-time.util";
+import { computeFireAt } from "@/utils";
 
 const START = Date.parse("2027-01-01");
 const END = Date.parse("2029-01-01");

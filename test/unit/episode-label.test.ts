@@ -3,7 +3,7 @@ import {
   formatCode,
   formatShortCode,
   getVisibleTitle,
-} from "@/utils/episode-label.util";
+} from "@/utils";
 
 import { createContext, createEpisode } from "./label-fixtures";
 

@@ -1,4 +1,4 @@
-import { convertHtmlToText } from "@/utils/html.util";
+import { convertHtmlToText } from "@/utils";
 
 test.each([
   [

@@ -1,5 +1,5 @@
 import type { ImportSkipReason } from "@/model";
-import { buildImportReport } from "@/utils/import-report.util";
+import { buildImportReport } from "@/utils";
 
 import { createImportEntry } from "./import-entry-fixtures";
 

@@ -1,4 +1,4 @@
-import { fitEntriesToLimit } from "@/utils/import-selection.util";
+import { fitEntriesToLimit } from "@/utils";
 
 import { createImportEntry } from "./import-entry-fixtures";
 

@@ -1,8 +1,5 @@
 import type { ShowItem, TimeOverride } from "@/model";
-import {
-  describeShowSchedule,
-  describeTimeOverride,
-} from "@/utils/show-label.util";
+import { describeShowSchedule, describeTimeOverride } from "@/utils";
 
 import { createContext, createEpisode } from "./label-fixtures";
 

@@ -3,7 +3,7 @@ import {
   GOOGLE_PLAY_STORE,
   PRIME_VIDEO_STORE,
 } from "@/constants/links";
-import { buildStoreSearchUrl } from "@/utils/store-link.util";
+import { buildStoreSearchUrl } from "@/utils";
 
 test.each([
   ["tv.apple.com", APPLE_TV_STORE, "term"],

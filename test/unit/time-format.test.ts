@@ -3,7 +3,7 @@ import {
   formatDateTime,
   formatDuration,
   formatWallTime,
-} from "@/utils/time-format.util";
+} from "@/utils";
 
 import { createContext, createEpisode } from "./label-fixtures";
 

@@ -1,6 +1,5 @@
 import type { DatedEpisode, TimeContext } from "@/model";
-import { describeAirTime } from "@/utils/episode-label.util";
-import { groupByListedDay } from "@/utils/upcoming.util";
+import { describeAirTime, groupByListedDay } from "@/utils";
 
 import { createContext, createEpisode } from "./label-fixtures";
 

@@ -1,4 +1,4 @@
-import { findSeasonInProgress, isComplete } from "@/utils/watch-progress.util";
+import { findSeasonInProgress, isComplete } from "@/utils";
 
 /** Parses "watched/aired". */
 function parseProgress(text: string) {

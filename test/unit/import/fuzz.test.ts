@@ -3,7 +3,7 @@ import { strToU8 } from "fflate";
 
 import { ImportError } from "@/model";
 import { createPickedFile, createTvTimeZip } from "@/test/fixtures/imports";
-import { readImportFiles } from "@/utils/import/read-files.util";
+import { readImportFiles } from "@/utils";
 
 import { CSV_EXPORTS, JSON_EXPORTS } from "./export-fixtures";
 

@@ -1,5 +1,5 @@
 import { ImportError, type PickedFile } from "@/model";
-import { readImportFiles } from "@/utils/import/read-files.util";
+import { readImportFiles } from "@/utils";
 
 export async function readHistory(...files: PickedFile[]) {
   const content = await readImportFiles(files);

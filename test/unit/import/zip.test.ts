@@ -8,7 +8,7 @@ import {
   TV_TIME_WATCHED_AT,
   type TvTimeShow,
 } from "@/test/fixtures/imports";
-import { readImportFiles } from "@/utils/import/read-files.util";
+import { readImportFiles } from "@/utils";
 
 import { CSV_EXPORTS, JSON_EXPORTS, TRAKT_SHOW } from "./export-fixtures";
 import { readErrorMessage, readHistory } from "./import-helpers";

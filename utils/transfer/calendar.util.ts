@@ -3,9 +3,9 @@ import ICAL from "ical.js";
 import { MINUTE_MS } from "@/constants/durations";
 import type { DatedEpisode, Timestamp } from "@/model";
 
-import { formatCode, isSpoiler } from "./episode-label.util";
-import { joinDetails } from "./text.util";
-import { addDays } from "./time-zone.util";
+import { joinDetails } from "../common/text.util";
+import { formatCode, isSpoiler } from "../episodes/episode-label.util";
+import { addDays } from "../time/time-zone.util";
 
 const DEFAULT_RUNTIME_MINUTES = 30;
 

@@ -14,7 +14,7 @@ import {
   wallTimeSchema,
 } from "@/model";
 
-import { getWallClock } from "./time-zone.util";
+import { getWallClock } from "../time/time-zone.util";
 
 const BACKUP_VERSION = 1;
 

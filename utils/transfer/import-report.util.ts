@@ -1,6 +1,6 @@
 import type { ImportEntryResult, ImportSkipReason } from "@/model";
 
-import { sumItems } from "./collection.util";
+import { sumItems } from "../common/collection.util";
 
 /** A show of the file, with the number of its watched episodes that did not come in. */
 export type OmittedEntry = { id: number; label: string; episodeCount: number };

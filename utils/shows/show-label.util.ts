@@ -1,8 +1,8 @@
 import type { ShowItem, ShowStatus, TimeContext, TimeOverride } from "@/model";
 
-import { describeAirTime } from "./episode-label.util";
-import { formatCount, joinDetails } from "./text.util";
-import { formatRelativeDate, formatWallTime } from "./time-format.util";
+import { formatCount, joinDetails } from "../common/text.util";
+import { describeAirTime } from "../episodes/episode-label.util";
+import { formatRelativeDate, formatWallTime } from "../time/time-format.util";
 
 export function formatStatus(
   status: ShowStatus,

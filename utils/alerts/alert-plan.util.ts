@@ -9,13 +9,13 @@ import type {
   Timestamp,
 } from "@/model";
 
+import { groupItems } from "../common/collection.util";
 import {
   appendReopenReminder,
   formatAiringText,
   formatNewDateText,
 } from "./alert-text.util";
 import { computeFireAt, deferPastQuietHours } from "./alert-time.util";
-import { groupItems } from "./collection.util";
 
 /** The operating system rejects a trigger date that has already passed. */
 const NOTICE_DELAY_MS = 30 * SECOND_MS;

@@ -1,6 +1,6 @@
 import type { SeasonSummary, WatchProgress } from "@/model";
 
-import { sumItems } from "./collection.util";
+import { sumItems } from "../common/collection.util";
 
 export function isComplete({
   airedCount,

@@ -4,8 +4,8 @@ import {
   formatClockTime,
   formatDate,
   formatInlineDate,
-} from "./time-format.util";
-import { getLocalDate } from "./time-zone.util";
+} from "../time/time-format.util";
+import { getLocalDate } from "../time/time-zone.util";
 
 type AlertStateLabel = { title: string; detail?: string };
 

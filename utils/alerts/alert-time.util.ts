@@ -6,7 +6,7 @@ import {
   getLocalDate,
   getLocalTime,
   resolveWallTime,
-} from "./time-zone.util";
+} from "../time/time-zone.util";
 
 type QuietHours = Pick<Preferences, "quietStart" | "quietEnd">;
 

@@ -1,7 +1,7 @@
 import type { DatedEpisode, TimeContext } from "@/model";
 
-import { groupItems } from "./collection.util";
-import { formatRelativeDate, getListedDate } from "./time-format.util";
+import { groupItems } from "../common/collection.util";
+import { formatRelativeDate, getListedDate } from "../time/time-format.util";
 
 export function groupByListedDay(
   episodes: DatedEpisode[],

@@ -1,11 +1,11 @@
 import type { DatedEpisode, Shortcut, TimeContext } from "@/model";
 
-import { formatShortCode } from "./episode-label.util";
 import {
   formatDateTime,
   formatWeekdayOrDate,
   getListedDate,
-} from "./time-format.util";
+} from "../time/time-format.util";
+import { formatShortCode } from "./episode-label.util";
 
 const MIN_NAME_LENGTH = 8;
 

@@ -1,6 +1,6 @@
 import type { CatalogueShow, ImportedShow } from "@/model";
 
-import { foldText } from "./text.util";
+import { foldText } from "../common/text.util";
 
 /** Also ignores punctuation, which catalogues spell differently. */
 export function normalizeTitle(title: string): string {

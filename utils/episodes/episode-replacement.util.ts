@@ -5,7 +5,7 @@ import type {
   Timestamp,
 } from "@/model";
 
-import { computeAirTime, hasAired } from "./air-time.util";
+import { computeAirTime, hasAired } from "../time/air-time.util";
 
 type EpisodeIdentity = Omit<CatalogueEpisode, "summaryHtml">;
 

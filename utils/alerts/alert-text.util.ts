@@ -1,12 +1,12 @@
 import type { DatedEpisode, IsoDate, TimeContext } from "@/model";
 
-import { formatShortCode } from "./episode-label.util";
+import { formatShortCode } from "../episodes/episode-label.util";
 import {
   formatClockTime,
   formatDate,
   formatInlineDate,
-} from "./time-format.util";
-import { getLocalDate } from "./time-zone.util";
+} from "../time/time-format.util";
+import { getLocalDate } from "../time/time-zone.util";
 
 function getAirDate(episode: DatedEpisode, { timeZone }: TimeContext): IsoDate {
   return episode.allDayDate ?? getLocalDate(episode.airsAt, timeZone);

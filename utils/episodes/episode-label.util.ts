@@ -5,13 +5,13 @@ import type {
   TimeContext,
 } from "@/model";
 
-import { joinDetails } from "./text.util";
+import { joinDetails } from "../common/text.util";
 import {
   formatAirTime,
   formatDate,
   formatInlineDate,
   getToday,
-} from "./time-format.util";
+} from "../time/time-format.util";
 
 function padNumber(value: number): string {
   return String(value).padStart(2, "0");

@@ -5,8 +5,8 @@ import type {
   Timestamp,
 } from "@/model";
 
-import { computeAirTime, hasAired } from "./air-time.util";
-import { groupItems } from "./collection.util";
+import { groupItems } from "../common/collection.util";
+import { computeAirTime, hasAired } from "../time/air-time.util";
 
 const NULLS_FIRST = -1;
 const NULLS_LAST = Number.MAX_SAFE_INTEGER;
