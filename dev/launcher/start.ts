@@ -22,15 +22,9 @@ async function startDevServer(cliArguments: string[]): Promise<number> {
   const expoArguments = cliArguments.filter(
     (argument) => argument !== "--sample",
   );
+  // Browsers are served without --web, which ends the server where none can be opened.
   return runExpo(
-    [
-      "start",
-      "--web",
-      "--dev-client",
-      "--scheme",
-      "cuelight",
-      ...expoArguments,
-    ],
+    ["start", "--dev-client", "--scheme", "cuelight", ...expoArguments],
     choice,
     choice.kind !== "live",
   );
