@@ -35,6 +35,25 @@ type RequestScheduler = <Result>(
   request: ScheduledRequest<Result>,
 ) => Promise<Result>;
 
+/**
+ * Each permit is held for `windowMs`. p-queue's own `interval` option reads
+ * `Date.now()`, so it would block for as long as the clock has been set back.
+ */
+function createRateLimiter(
+  permitCount: number,
+  windowMs: number,
+): (priority?: number) => Promise<void> {
+  const permits = new PQueue({ concurrency: permitCount });
+  return (priority = 0) =>
+    new Promise((grantPermit) => {
+      function holdPermit(): Promise<void> {
+        grantPermit();
+        return new Promise((resolve) => setTimeout(resolve, windowMs));
+      }
+      void permits.add(holdPermit, { priority });
+    });
+}
+
 /** Applies the concurrency limit, the rate limit and the retries after a 429. */
 export function createRequestScheduler({
   rateWindowMs,
@@ -44,16 +63,11 @@ export function createRequestScheduler({
   const backgroundSlots = new PQueue({
     concurrency: MAX_CONCURRENT_REQUESTS - RESERVED_SLOTS,
   });
-  const slidingWindow = { interval: rateWindowMs, strict: true };
-  const rateLimiter = new PQueue({
-    ...slidingWindow,
-    intervalCap: MAX_CALLS_PER_WINDOW,
-  });
-  const backgroundRateLimiter = new PQueue({
-    ...slidingWindow,
-    intervalCap: MAX_CALLS_PER_WINDOW - RESERVED_CALLS,
-  });
-
+  const acquirePermit = createRateLimiter(MAX_CALLS_PER_WINDOW, rateWindowMs);
+  const acquireBackgroundPermit = createRateLimiter(
+    MAX_CALLS_PER_WINDOW - RESERVED_CALLS,
+    rateWindowMs,
+  );
   const retryClient = new QueryClient({
     defaultOptions: {
       queries: {
@@ -73,11 +87,10 @@ export function createRequestScheduler({
     callCount,
     send,
   }: ScheduledRequest<Result>): Promise<Result> {
-    const permits = Array.from({ length: callCount }, () => () => undefined);
-    if (priority === "background") await backgroundRateLimiter.addAll(permits);
-    await rateLimiter.addAll(permits, {
-      priority: priority === "interactive" ? 1 : 0,
-    });
+    for (let index = 0; index < callCount; index++) {
+      if (priority === "background") await acquireBackgroundPermit();
+      await acquirePermit(priority === "interactive" ? 1 : 0);
+    }
     return send();
   }
 

@@ -3,6 +3,7 @@ import {
   createRequestScheduler,
   DEFAULT_TIMING,
 } from "@/adapters/tvmaze/request-scheduler";
+import { DAY_MS } from "@/constants/durations";
 import { CatalogueError, type RequestPriority } from "@/model";
 import { buildEntry, buildShow } from "@/test/catalogue/builders";
 import type { HarnessOptions } from "@/test/support/harness";
@@ -189,6 +190,18 @@ describe("scheduling with the release timing", () => {
     const spans = times.slice(20).map((time, index) => time - times[index]);
     expect(times).toHaveLength(2 * 4 + 50 + 30);
     expect(Math.min(...spans)).toBeGreaterThan(10_000);
+  });
+
+  test("setting the clock back does not prolong the rate window", async () => {
+    const sendRequests = createSender();
+    sendRequests(20, "interactive", answerAtOnce);
+    await jest.advanceTimersByTimeAsync(11_000);
+
+    jest.setSystemTime(Date.now() - DAY_MS);
+    const times = sendRequests(1, "interactive", answerAtOnce);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(times).toHaveLength(1);
   });
 
   test.each([
