@@ -2,12 +2,14 @@ import {
   deleteScheduledAlerts,
   saveScheduledAlerts,
 } from "@/database/scheduled-alert.table";
-import type { AlertScheduler, PlannedAlert, ScheduledAlert } from "@/model";
+import type { PlannedAlert, ScheduledAlert } from "@/model";
 
 import type { ServiceContext } from "../context";
 
 // Each alert is stored as unconfirmed before the scheduler is called. If the
 // process ends or a write fails in between, the next run cancels or repeats it.
+
+type SchedulingResult = { scheduled: PlannedAlert[]; rejected: PlannedAlert[] };
 
 function isScheduledAsPlanned(
   scheduled: ScheduledAlert,
@@ -22,18 +24,23 @@ function isScheduledAsPlanned(
   );
 }
 
-/** Continues past a refusal, and returns the alerts that were refused. */
-async function scheduleEach(
-  scheduler: AlertScheduler,
+/** Continues past a rejection. */
+async function scheduleAlerts(
+  { alertScheduler, clock }: ServiceContext,
   alerts: PlannedAlert[],
-): Promise<PlannedAlert[]> {
-  const refused: PlannedAlert[] = [];
+): Promise<SchedulingResult> {
+  const result: SchedulingResult = { scheduled: [], rejected: [] };
   for (const alert of alerts) {
-    await scheduler
+    // A process that resumes with an old plan would show this alert late, or twice.
+    if (alert.fireAt <= clock.getNow()) continue;
+    await alertScheduler
       .schedule(alert.episodeId, alert.fireAt, alert.text, alert.kind)
-      .catch(() => refused.push(alert));
+      .then(
+        () => result.scheduled.push(alert),
+        () => result.rejected.push(alert),
+      );
   }
-  return refused;
+  return result;
 }
 
 async function cancelAlerts(
@@ -49,20 +56,21 @@ async function cancelAlerts(
   await database.runTransaction((sql) => deleteScheduledAlerts(sql, alerts));
 }
 
+/** Resolves to the alerts that the scheduler rejected. */
 async function addAlerts(
-  { alertScheduler, database }: ServiceContext,
+  context: ServiceContext,
   alerts: PlannedAlert[],
 ): Promise<PlannedAlert[]> {
   if (alerts.length === 0) return [];
-  await database.runTransaction((sql) =>
+  await context.database.runTransaction((sql) =>
     saveScheduledAlerts(sql, alerts, false),
   );
-  const refused = await scheduleEach(alertScheduler, alerts);
-  await database.runTransaction(async (sql) => {
-    await saveScheduledAlerts(sql, alerts, true);
-    await deleteScheduledAlerts(sql, refused);
+  const { scheduled, rejected } = await scheduleAlerts(context, alerts);
+  await context.database.runTransaction(async (sql) => {
+    await deleteScheduledAlerts(sql, alerts);
+    await saveScheduledAlerts(sql, scheduled, true);
   });
-  return refused;
+  return rejected;
 }
 
 /**
@@ -85,15 +93,13 @@ export async function applyPlan(
     !unchangedIds.has(notificationId);
 
   await cancelAlerts(context, pending.filter(isChanged));
-  const refused = [
-    ...(shouldRearm
-      ? await scheduleEach(context.alertScheduler, unchanged)
-      : []),
+  const rejected = [
+    ...(shouldRearm ? (await scheduleAlerts(context, unchanged)).rejected : []),
     ...(await addAlerts(context, planned.filter(isChanged))),
   ];
-  if (refused.length > 0) {
+  if (rejected.length > 0) {
     throw new Error(
-      `AlertScheduler.schedule rejected ${refused.length} of ${planned.length} alerts`,
+      `AlertScheduler.schedule rejected ${rejected.length} of ${planned.length} alerts`,
     );
   }
 }

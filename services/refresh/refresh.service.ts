@@ -7,10 +7,12 @@ import {
   isCatalogueError,
   type RefreshStatus,
   type ShowFetchState,
+  type Timestamp,
 } from "@/model";
 import {
   chooseUpdateWindow,
   isEpisodeListExpired,
+  isRefreshDue,
   isUpdatedSinceFetch,
 } from "@/utils";
 
@@ -28,6 +30,7 @@ type RefreshMode = "all" | "changed";
 
 type RefreshRun = {
   mode: RefreshMode;
+  startedAt: Timestamp;
   isCancelled: boolean;
   hasSkippedShows: boolean;
 };
@@ -88,7 +91,7 @@ export function createRefreshService(
         successCount += 1;
         outageCount = 0;
       } catch (error) {
-        if (isCatalogueError(error, "unreachable", "rateLimited"))
+        if (isCatalogueError(error, "unreachable", "timeout", "rateLimited"))
           outageCount += 1;
       }
       completedCount += 1;
@@ -120,7 +123,7 @@ export function createRefreshService(
       shows.filter(({ id }) => !unchangedIds.has(id)),
     );
     if (isComplete && !run.isCancelled)
-      await settings.saveChanges({ lastRefreshAt: clock.getNow() });
+      await settings.saveChanges({ lastRefreshAt: run.startedAt });
     return isComplete;
   }
 
@@ -139,16 +142,24 @@ export function createRefreshService(
   }
 
   async function refreshLibrary(mode: RefreshMode = "changed"): Promise<void> {
+    const requestedAt = clock.getNow();
     if (!active) {
-      const newRun = { mode, isCancelled: false, hasSkippedShows: false };
+      const newRun = {
+        mode,
+        startedAt: requestedAt,
+        isCancelled: false,
+        hasSkippedShows: false,
+      };
       active = { run: newRun, completion: runRefresh(newRun) };
     }
     const { run, completion } = active;
     if (run.isCancelled) return completion.then(() => refreshLibrary(mode));
     await completion;
-    // The joined run fetched only the changed shows, and this caller asked for all.
-    if (mode === "all" && run.hasSkippedShows && !run.isCancelled)
-      await refreshLibrary("all");
+    // A joined run may have fetched only the changed shows, or been suspended for hours.
+    const shouldRepeat =
+      (mode === "all" && run.hasSkippedShows) ||
+      isRefreshDue(run.startedAt, requestedAt);
+    if (shouldRepeat && !run.isCancelled) await refreshLibrary(mode);
   }
 
   return {

@@ -72,10 +72,11 @@ export function createImportService(
     batch: MatchedEntry[],
     appliesPreferences: boolean,
   ): Promise<ImportEntryResult[]> {
+    // `now` becomes the fetch time, so it is read before a suspension can delay the responses.
+    const options = { stars, appliesPreferences, now: clock.getNow() };
     const loadedEntries = await Promise.all(
       batch.map((entry) => loadEntry(context, entry).catch(() => null)),
     );
-    const options = { stars, appliesPreferences, now: clock.getNow() };
     try {
       return await changes.commitChange(async (sql) => {
         const results: ImportEntryResult[] = [];

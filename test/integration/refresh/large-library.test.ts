@@ -1,3 +1,5 @@
+import { MAX_CONCURRENT_REQUESTS } from "@/constants/limits";
+import { CatalogueError } from "@/model";
 import { buildEntry } from "@/test/catalogue/builders";
 import {
   LAST_WEEK,
@@ -179,3 +181,19 @@ test("60 shows are current after two refreshes of 40 answers each", async () => 
 
   expect(listUpdatedShowIds(harness)).toHaveLength(60);
 });
+
+test.each(["unreachable", "timeout", "rateLimited"] as const)(
+  "ten consecutive %s errors end the refresh",
+  async (kind) => {
+    const harness = await startLibrary(buildEntries(20));
+    const fetchEpisodes = jest
+      .spyOn(harness.adapters.catalogue, "fetchEpisodes")
+      .mockRejectedValue(new CatalogueError(kind, "Injected failure"));
+
+    await runRefresh(harness, "all");
+
+    expect(fetchEpisodes.mock.calls.length).toBeLessThan(
+      10 + MAX_CONCURRENT_REQUESTS,
+    );
+  },
+);

@@ -1,12 +1,19 @@
 import {
+  advanceClock,
+  buildHarbourLights,
+  listNightlyAirTimes,
   startLibrary,
   TONIGHT_ALERT,
 } from "@/test/integration/alerts/alert-helpers";
 
 import {
+  advanceHours,
+  buildEntries,
   failRequest,
   getEpisodesPath,
   hasRefreshFailed,
+  listUpdatedShowIds,
+  publishNewAirTimes,
   runDuringRequest,
   runRefresh,
 } from "./refresh-helpers";
@@ -87,6 +94,37 @@ test("a refresh that failed offline is repeated when the connection returns", as
   expect(hasRefreshFailed(harness)).toBe(false);
 });
 
+describe("a refresh that was suspended for seven hours", () => {
+  test("records the time at which it started", async () => {
+    const harness = await startLibrary();
+    const startedAt = harness.device.now;
+    runDuringRequest(harness, getEpisodesPath(1), () =>
+      advanceHours(harness, 7),
+    );
+
+    await runRefresh(harness);
+
+    expect(harness.services.settings.store.getState().lastRefreshAt).toBe(
+      startedAt,
+    );
+  });
+
+  test("is repeated for a caller that joins it on resuming", async () => {
+    const harness = await startLibrary(buildEntries(1));
+    let joinedRefresh: Promise<void> | undefined;
+    runDuringRequest(harness, getEpisodesPath(1), () => {
+      publishNewAirTimes(harness, 1);
+      advanceHours(harness, 7);
+      joinedRefresh = harness.services.refresh.refreshLibrary();
+    });
+
+    await runRefresh(harness);
+    await joinedRefresh;
+
+    expect(listUpdatedShowIds(harness)).toEqual([1]);
+  });
+});
+
 describe("re-arming", () => {
   test.each([
     "handleLaunch",
@@ -128,6 +166,23 @@ describe("re-arming", () => {
     await harness.services.lifecycle.handleForeground();
 
     expect(onSchedulerChange).not.toHaveBeenCalled();
+  });
+
+  test("does not repeat an alert that fired while the process was suspended", async () => {
+    const harness = await startLibrary([
+      buildHarbourLights(listNightlyAirTimes(3)),
+    ]);
+    jest
+      .spyOn(harness.scheduler, "schedule")
+      .mockImplementationOnce(async () => {
+        advanceClock(harness, "2027-01-10T12:00Z");
+      });
+
+    await harness.services.lifecycle.runBackgroundRefresh();
+
+    expect(harness.listPendingAlerts()).toEqual([
+      "2027-01-11T00:45Z Harbour Lights S1E3 airs at 20:00",
+    ]);
   });
 
   test("is not part of an ordinary refresh", async () => {

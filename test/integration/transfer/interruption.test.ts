@@ -1,8 +1,11 @@
 import type { TaskControl } from "@/model";
 import {
+  addDaysToNow,
   buildEntries,
+  findShow,
   listMarks,
   listShowIds,
+  NOW,
 } from "@/test/integration/library/library-helpers";
 import type { Harness } from "@/test/support/harness";
 import { startHarness } from "@/test/support/start-harness";
@@ -123,4 +126,15 @@ test("a show whose episodes fail to load is skipped, and arrives in the next run
   await importFile(harness, FILE);
 
   expect(listMarks(harness)).toHaveLength(9);
+});
+
+test("a show imported across a suspension counts as fetched at its request", async () => {
+  const plan = await preparePlan(harness, createHistoryFile([1]));
+  harness.server.interceptRequest = async () => {
+    harness.device.now = addDaysToNow(1);
+  };
+
+  await runPlan(harness, plan);
+
+  expect(await findShow(harness, 1)).toMatchObject({ lastFetchedAt: NOW });
 });
