@@ -9,23 +9,9 @@ import {
   bindScope,
   EPISODE_COLUMNS,
   IS_ALERTABLE,
-  IS_UPCOMING,
-  selectEpisodes,
-  selectNumber,
   VIEWING_ORDER,
 } from "./fragments";
-
-/** A show earns a notice when an update makes this true. */
-export async function isShowUpcoming(
-  sql: SqlConnection,
-  scope: LibraryScope,
-  showId: number,
-): Promise<boolean> {
-  const query = `SELECT EXISTS (SELECT 1 FROM episode WHERE showId = $showId AND ${IS_UPCOMING})`;
-  return Boolean(
-    await selectNumber(sql, query, { ...bindScope(scope), $showId: showId }),
-  );
-}
+import { selectEpisodes } from "./select";
 
 export async function insertDateNotice(
   sql: SqlConnection,

@@ -1,13 +1,15 @@
 import type {
   BackupEpisode,
   CatalogueEpisode,
+  LibraryScope,
   SqlConnection,
   TimeOverride,
   Timestamp,
 } from "@/model";
 import { computeAirTime, splitIntoChunks } from "@/utils";
 
-import { selectNumber } from "./fragments";
+import { bindScope, IS_UPCOMING } from "./fragments";
+import { selectExists, selectIds } from "./select";
 
 /** Bounds the time that serializing one statement's rows blocks the JavaScript thread. */
 const ROWS_PER_STATEMENT = 1000;
@@ -97,39 +99,53 @@ export async function recomputeAirTimes(
   }
 }
 
-export async function listEpisodeIdsExcept(
+export function listEpisodeIdsExcept(
   sql: SqlConnection,
   showId: number,
   excludedIds: number[],
 ): Promise<number[]> {
-  const rows = await sql.getAllAsync<{ id: number }>(
+  return selectIds(
+    sql,
     "SELECT id FROM episode WHERE showId = $showId AND id NOT IN (SELECT value FROM json_each($excludedIds))",
     { $showId: showId, $excludedIds: JSON.stringify(excludedIds) },
   );
-  return rows.map(({ id }) => id);
 }
 
 /** Returns those of `episodeIds` that are stored, under any show. */
-export async function filterStoredEpisodeIds(
+export function filterStoredEpisodeIds(
   sql: SqlConnection,
   episodeIds: number[],
 ): Promise<number[]> {
-  const rows = await sql.getAllAsync<{ id: number }>(
+  return selectIds(
+    sql,
     "SELECT id FROM episode WHERE id IN (SELECT value FROM json_each($episodeIds))",
     { $episodeIds: JSON.stringify(episodeIds) },
   );
-  return rows.map(({ id }) => id);
 }
 
-export async function hasFutureAirstamp(
+/** Whether the catalogue dates any episode after `now`, whatever the user's preferences. */
+export function hasFutureAirstamp(
   sql: SqlConnection,
   showId: number,
   now: Timestamp,
 ): Promise<boolean> {
-  const query =
-    "SELECT EXISTS (SELECT 1 FROM episode WHERE showId = $showId AND airstamp > $now)";
-  return Boolean(
-    await selectNumber(sql, query, { $showId: showId, $now: now }),
+  return selectExists(
+    sql,
+    "SELECT 1 FROM episode WHERE showId = $showId AND airstamp > $now",
+    { $showId: showId, $now: now },
+  );
+}
+
+/** Whether the show has an episode in Upcoming. */
+export function isShowUpcoming(
+  sql: SqlConnection,
+  scope: LibraryScope,
+  showId: number,
+): Promise<boolean> {
+  return selectExists(
+    sql,
+    `SELECT 1 FROM episode WHERE showId = $showId AND ${IS_UPCOMING}`,
+    { ...bindScope(scope), $showId: showId },
   );
 }
 

@@ -3,12 +3,7 @@
 
 import { DAY_MS } from "@/constants/durations";
 import { TO_WATCH_LOOKBACK_DAYS } from "@/constants/limits";
-import type {
-  EpisodeItem,
-  LibraryScope,
-  SqlConnection,
-  SqlParameters,
-} from "@/model";
+import type { LibraryScope, SqlParameters } from "@/model";
 
 export const IS_VISIBLE = "(episode.number IS NOT NULL OR NOT $hidesSpecials)";
 export const HAS_AIRED = "episode.airsAt <= $now";
@@ -37,31 +32,4 @@ export const EPISODE_COLUMNS = `${SHOW_IDENTITY_COLUMNS},
 
 export function bindScope({ now, hidesSpecials }: LibraryScope): SqlParameters {
   return { $now: now, $hidesSpecials: Number(hidesSpecials) };
-}
-
-/** Runs a query that selects `EPISODE_COLUMNS`, and converts its 0 and 1 flags. */
-export async function selectEpisodes<Episode extends EpisodeItem>(
-  sql: SqlConnection,
-  query: string,
-  parameters: SqlParameters,
-): Promise<Episode[]> {
-  const rows = await sql.getAllAsync<Episode>(query, parameters);
-  return rows.map((row) => ({
-    ...row,
-    isWatched: Boolean(row.isWatched),
-    hasTimeOverride: Boolean(row.hasTimeOverride),
-  }));
-}
-
-/** Runs a query that selects one row with one numeric column. */
-export async function selectNumber(
-  sql: SqlConnection,
-  query: string,
-  parameters: SqlParameters = {},
-): Promise<number> {
-  const [row] = await sql.getAllAsync<Record<string, number>>(
-    query,
-    parameters,
-  );
-  return Object.values(row)[0];
 }

@@ -9,7 +9,7 @@ import type {
 } from "@/model";
 import { foldText } from "@/utils";
 
-import { selectNumber } from "./fragments";
+import { selectIds, selectNumber } from "./select";
 
 const RECORD_COLUMNS =
   "id, name, status, network, premiereYear, posterUrl, summaryHtml, tvdbId, imdbId";
@@ -81,15 +81,15 @@ export function listFetchStates(sql: SqlConnection): Promise<ShowFetchState[]> {
   );
 }
 
-export async function filterStarredIds(
+export function filterStarredIds(
   sql: SqlConnection,
   showIds: number[],
 ): Promise<number[]> {
-  const rows = await sql.getAllAsync<{ id: number }>(
+  return selectIds(
+    sql,
     "SELECT id FROM show WHERE id IN (SELECT value FROM json_each($showIds))",
     { $showIds: JSON.stringify(showIds) },
   );
-  return rows.map(({ id }) => id);
 }
 
 export function countShows(sql: SqlConnection): Promise<number> {

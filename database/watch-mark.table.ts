@@ -6,13 +6,8 @@ import type {
   WatchMark,
 } from "@/model";
 
-import {
-  bindScope,
-  HAS_AIRED,
-  IS_TO_WATCH,
-  IS_VISIBLE,
-  selectNumber,
-} from "./fragments";
+import { bindScope, HAS_AIRED, IS_TO_WATCH, IS_VISIBLE } from "./fragments";
+import { selectNumber } from "./select";
 
 const SELECTION_CONDITIONS: Record<EpisodeSelection["kind"], string> = {
   episode: "episode.id = $episodeId",

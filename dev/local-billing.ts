@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { DAY_MS } from "@/constants/durations";
 import {
   BillingError,
   type Billing,
@@ -35,7 +36,7 @@ const EMPTY_ACCOUNT: StoreAccount = {
   expiresAt: null,
   isPurchasePending: false,
 };
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+const YEAR_MS = 365 * DAY_MS;
 
 /**
  * A store that charges nothing. "slow" and "unreachable" affect every request,

@@ -1,7 +1,6 @@
 import { z } from "zod";
 
 export const LEAD_MINUTES = [0, 15, 30, 60] as const;
-export type LeadMinutes = (typeof LEAD_MINUTES)[number];
 
 export const wallTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 

@@ -11,7 +11,7 @@ export type SqlConnection = {
   getAllAsync<Row>(sql: string, parameters: SqlParameters): Promise<Row[]>;
 };
 
-export type DatabaseOpenErrorKind = "locked" | "newerSchema";
+type DatabaseOpenErrorKind = "locked" | "newerSchema";
 
 export class DatabaseOpenError extends Error {
   readonly kind: DatabaseOpenErrorKind;

@@ -1,11 +1,9 @@
-import { recomputeAirTimes } from "@/database/episode.table";
 import {
   countShows,
   countShowsByColor,
   deleteShow,
   findShow,
   insertShow,
-  updateShowPreferences,
 } from "@/database/show.table";
 import { countMarks } from "@/database/watch-mark.table";
 import type {
@@ -22,6 +20,7 @@ import type { AlertService } from "./alerts/alert.service";
 import type { ChangeService } from "./change.service";
 import type { ServiceContext } from "./context";
 import type { ShowUpdateService } from "./refresh/show-update.service";
+import { saveShowPreferences } from "./save-show-preferences";
 import type { SubscriptionService } from "./subscription.service";
 
 export type StarService = {
@@ -50,18 +49,6 @@ type Dependencies = {
   showUpdates: ShowUpdateService;
   subscription: SubscriptionService;
 };
-
-export async function saveShowPreferences(
-  sql: SqlConnection,
-  show: Show,
-  changes: Partial<ShowPreferences>,
-): Promise<Show> {
-  const updated = { ...show, ...changes };
-  await updateShowPreferences(sql, show.id, updated);
-  if (updated.timeOverride !== show.timeOverride)
-    await recomputeAirTimes(sql, show.id, updated.timeOverride);
-  return updated;
-}
 
 export function createStarService(
   { clock, database }: ServiceContext,

@@ -23,7 +23,7 @@ export const DEFAULT_TIMING: RequestTiming = {
   retryDelaysMs: [2 * SECOND_MS, 4 * SECOND_MS, 8 * SECOND_MS],
 };
 
-export type ScheduledRequest<Result> = {
+type ScheduledRequest<Result> = {
   key: string;
   priority: RequestPriority;
   /** How many calls it counts as; a redirect makes two. */

@@ -9,18 +9,17 @@ import type {
   SqlConnection,
 } from "@/model";
 
+import { isShowUpcoming } from "../episode.table";
 import {
   bindScope,
   EPISODE_COLUMNS,
   HAS_AIRED,
   IS_ALERTABLE,
-  IS_UPCOMING,
   IS_VISIBLE,
   IS_WATCHED,
-  selectEpisodes,
-  selectNumber,
   VIEWING_ORDER,
 } from "../fragments";
+import { selectEpisodes, selectExists } from "../select";
 
 export async function getShowOutline(
   sql: SqlConnection,
@@ -41,12 +40,8 @@ export async function getShowOutline(
      ORDER BY airsAt DESC, season DESC, number DESC LIMIT 1`,
     parameters,
   );
-  const hasUpcomingDate = await selectNumber(
-    sql,
-    `SELECT EXISTS (SELECT 1 FROM episode WHERE showId = $showId AND ${IS_UPCOMING})`,
-    parameters,
-  );
-  return { seasons, latestEpisode, hasUpcomingDate: Boolean(hasUpcomingDate) };
+  const hasUpcomingDate = await isShowUpcoming(sql, scope, showId);
+  return { seasons, latestEpisode, hasUpcomingDate };
 }
 
 export function listSeasonEpisodes(
@@ -78,18 +73,16 @@ export async function findEpisodeDetail(
   return episode;
 }
 
-export async function isEpisodeAlertable(
+export function isEpisodeAlertable(
   sql: SqlConnection,
   scope: LibraryScope,
   episodeId: number,
 ): Promise<boolean> {
-  const query = `SELECT count(*) FROM episode JOIN show ON show.id = episode.showId
-    WHERE episode.id = $episodeId AND ${IS_ALERTABLE}`;
-  return Boolean(
-    await selectNumber(sql, query, {
-      ...bindScope(scope),
-      $episodeId: episodeId,
-    }),
+  return selectExists(
+    sql,
+    `SELECT 1 FROM episode JOIN show ON show.id = episode.showId
+     WHERE episode.id = $episodeId AND ${IS_ALERTABLE}`,
+    { ...bindScope(scope), $episodeId: episodeId },
   );
 }
 

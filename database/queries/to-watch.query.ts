@@ -11,11 +11,10 @@ import {
   bindScope,
   EPISODE_COLUMNS,
   IS_TO_WATCH,
-  selectEpisodes,
-  selectNumber,
   SHOW_IDENTITY_COLUMNS,
   VIEWING_ORDER,
 } from "../fragments";
+import { selectEpisodes, selectNumber } from "../select";
 import { recomputeStaleProgress } from "../show-progress.table";
 
 export async function countToWatch(

@@ -5,8 +5,8 @@ import {
   EPISODE_COLUMNS,
   IS_ALERTABLE,
   IS_UPCOMING,
-  selectEpisodes,
 } from "../fragments";
+import { selectEpisodes } from "../select";
 
 type UpcomingOptions = {
   limit?: number;

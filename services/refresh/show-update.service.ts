@@ -1,5 +1,5 @@
-import { insertDateNotice, isShowUpcoming } from "@/database/date-notice.table";
-import { hasFutureAirstamp } from "@/database/episode.table";
+import { insertDateNotice } from "@/database/date-notice.table";
+import { hasFutureAirstamp, isShowUpcoming } from "@/database/episode.table";
 import {
   findShow,
   recordShowUnlisted,
@@ -45,11 +45,11 @@ export function createShowUpdateService(
     return isDated !== wasDated;
   }
 
-  async function fetchAndSave(
+  async function fetchAndSaveShow(
     show: Show,
     priority: RequestPriority,
   ): Promise<void> {
-    // Read first, because a suspended app receives the answer hours after it was sent.
+    // Read first, because a suspended app receives the response hours after it was sent.
     const requestedAt = clock.getNow();
     const episodes = await catalogue.fetchEpisodes(show.id, priority);
     const record = (await shouldFetchRecord(show, episodes))
@@ -60,10 +60,10 @@ export function createShowUpdateService(
       // The show may have been unstarred, edited or updated during the requests.
       const current = await findShow(sql, show.id);
       if (!current) return;
-      const hasNewerAnswer =
+      const hasNewerResponse =
         current.lastFetchedAt !== show.lastFetchedAt &&
         (current.lastFetchedAt ?? 0) > requestedAt;
-      if (hasNewerAnswer) return;
+      if (hasNewerResponse) return;
 
       const scope = getScope();
       const wasUndated =
@@ -84,7 +84,7 @@ export function createShowUpdateService(
     const show = await database.runQuery((sql) => findShow(sql, showId));
     if (!show) return;
     try {
-      await fetchAndSave(show, priority);
+      await fetchAndSaveShow(show, priority);
     } catch (error) {
       if (!isCatalogueError(error, "notFound")) throw error;
       await changes.commitChange((sql) =>

@@ -13,7 +13,7 @@ import type {
 } from "@/model";
 import { transferMarks } from "@/utils";
 
-import { saveShowPreferences } from "../star.service";
+import { saveShowPreferences } from "../save-show-preferences";
 
 /** Adds what `backup` has and `stored` lacks. It removes nothing and needs no request. */
 export async function mergeBackupShow(

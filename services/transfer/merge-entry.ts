@@ -5,6 +5,7 @@ import type {
   ImportEntry,
   ImportEntryResult,
   SqlConnection,
+  Timestamp,
 } from "@/model";
 
 import type { ServiceContext } from "../context";
@@ -16,7 +17,7 @@ import { mergeWatchHistory } from "./merge-history";
 export type MatchedEntry = ImportEntry & { show: CatalogueShow };
 
 /** An entry with everything that merging it needs from the network. */
-export type LoadedEntry = {
+type LoadedEntry = {
   entry: MatchedEntry;
   fetchedEpisodes: CatalogueEpisode[] | null;
 };
@@ -28,7 +29,7 @@ export async function loadEntry(
 ): Promise<LoadedEntry> {
   if (entry.content.kind === "backup") return { entry, fetchedEpisodes: null };
   const stored = await database.runQuery((sql) => findShow(sql, entry.show.id));
-  // The catalogue would answer 404 for an unlisted show, whose stored episodes can still be marked.
+  // The catalogue would return 404 for an unlisted show, whose stored episodes can still be marked.
   const fetchedEpisodes =
     stored?.lastFetchedAt || stored?.unlistedAt
       ? null
@@ -39,7 +40,7 @@ export async function loadEntry(
 type MergeOptions = {
   stars: StarService;
   appliesPreferences: boolean;
-  now: number;
+  now: Timestamp;
 };
 
 export async function mergeEntry(

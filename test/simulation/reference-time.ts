@@ -7,7 +7,7 @@ export const DAY_MS = 24 * HOUR_MS;
 /** Every present-day clock change falls on a quarter hour of UTC. */
 const OFFSET_STEP_MS = 15 * MINUTE_MS;
 
-export type QuietHours = { quietStart: string; quietEnd: string };
+type QuietHours = { quietStart: string; quietEnd: string };
 
 const offsetReaders = new Map<string, (instant: number) => number>();
 

@@ -26,7 +26,7 @@ export const TIME_ZONES = [
   "Pacific/Kiritimati",
 ];
 
-export type SimulationOptions = {
+type SimulationOptions = {
   seed: number;
   homeZone: string;
   startDate: string;

@@ -19,7 +19,7 @@ type SchedulerState = {
   promptCount: number;
 };
 
-export type MemoryAlertScheduler = AlertScheduler & {
+type MemoryAlertScheduler = AlertScheduler & {
   store: StoreApi<SchedulerState>;
   /** Removes and returns the alerts that the system would have shown by `now`. */
   deliverDueAlerts(now: number): PendingAlert[];

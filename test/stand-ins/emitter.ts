@@ -1,6 +1,6 @@
 import type { Unsubscribe } from "@/model";
 
-export type Emitter<Value> = {
+type Emitter<Value> = {
   subscribe(listener: (value: Value) => void): Unsubscribe;
   emit(value: Value): void;
 };

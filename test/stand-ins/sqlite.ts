@@ -2,7 +2,7 @@ import { Database } from "node-sqlite3-wasm";
 
 import type { SqlConnection, SqlParameters } from "@/model";
 
-export type NodeSqlConnection = SqlConnection & {
+type NodeSqlConnection = SqlConnection & {
   /** Runs before each statement. A test throws from it to make the statement fail. */
   interceptStatement: (sql: string) => void;
   selectRows(sql: string): any[];

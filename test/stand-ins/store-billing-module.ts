@@ -1,3 +1,4 @@
+import { DAY_MS } from "@/constants/durations";
 import type { Clock } from "@/model";
 import type {
   StoreBillingModule,
@@ -5,7 +6,7 @@ import type {
   StoreTransaction,
 } from "@/modules/store-billing";
 
-export type FakeStoreMode =
+type FakeStoreMode =
   | "succeed"
   | "cancel"
   | "pending"
@@ -15,7 +16,7 @@ export type FakeStoreMode =
   | "unverified"
   | "unknownResult";
 
-export type FakeStoreBillingModule = StoreBillingModule & {
+type FakeStoreBillingModule = StoreBillingModule & {
   setMode(mode: FakeStoreMode): void;
   /** Replaces the device's entitlements and emits a transaction update. */
   setEntitlements(transactions: StoreTransaction[]): void;
@@ -24,7 +25,7 @@ export type FakeStoreBillingModule = StoreBillingModule & {
   approvePendingPurchase(): void;
 };
 
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+const YEAR_MS = 365 * DAY_MS;
 
 function createNativeError(
   code: StoreErrorCode | "ERR_PRODUCT_NOT_FOUND" | "ERR_UNEXPECTED",

@@ -31,7 +31,7 @@ export type AlertPlanInput = {
   now: Timestamp;
 };
 
-export type AlertPlan = {
+type AlertPlan = {
   alerts: PlannedAlert[];
   /** True when no episode that airs after those given could change `alerts`. */
   isSaturated: boolean;

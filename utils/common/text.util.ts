@@ -31,8 +31,12 @@ export function formatNumber(value: number): string {
 }
 
 /** "1 show" or "2,000 shows". */
-export function formatCount(count: number, noun: string): string {
-  return `${formatNumber(count)} ${noun}${count === 1 ? "" : "s"}`;
+export function formatCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Joins the parts that are present with a middle dot. */

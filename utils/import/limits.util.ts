@@ -5,6 +5,8 @@ import {
   MAX_TOTAL_BYTE_COUNT,
 } from "@/constants/import-limits";
 import { ImportError, type PickedFile } from "@/model";
+import { sumItems } from "@/utils/common/collection.util";
+import { formatNumber } from "@/utils/common/text.util";
 
 export type FileSize = Pick<PickedFile, "name" | "byteCount">;
 
@@ -18,7 +20,7 @@ export function assertFileSizes(files: FileSize[], groupName: string): void {
       `“${oversizedFile.name}” is too large. Cuelight reads files of up to ${MAX_FILE_BYTE_COUNT / BYTES_PER_MEGABYTE} MB.`,
     );
   }
-  const totalByteCount = files.reduce((sum, file) => sum + file.byteCount, 0);
+  const totalByteCount = sumItems(files, (file) => file.byteCount);
   if (totalByteCount > MAX_TOTAL_BYTE_COUNT) {
     throw new ImportError(
       `${groupName} are too large. Cuelight reads up to ${MAX_TOTAL_BYTE_COUNT / BYTES_PER_MEGABYTE} MB at a time.`,
@@ -29,7 +31,7 @@ export function assertFileSizes(files: FileSize[], groupName: string): void {
 export function assertRowCount(rowCount: number): void {
   if (rowCount > MAX_ROW_COUNT) {
     throw new ImportError(
-      `This import has too many rows. Cuelight reads up to ${MAX_ROW_COUNT.toLocaleString("en-US")} at a time.`,
+      `This import has too many rows. Cuelight reads up to ${formatNumber(MAX_ROW_COUNT)} at a time.`,
     );
   }
 }

@@ -1,3 +1,4 @@
+import { formatCount } from "@/utils/common/text.util";
 import type {
   ImportRecord,
   OmittedKind,
@@ -60,14 +61,14 @@ function describeMissingHistory(shows: ShowRecord[]): string[] {
   ).length;
   if (count === 0) return [];
   return [
-    `${formatCount(count, ["show has", "shows have"])} plays on Trakt but no episodes in these files. A watched-history file may be missing.`,
+    `${formatCount(count, "show has", "shows have")} plays on Trakt but no episodes in these files. A watched-history file may be missing.`,
   ];
 }
 
 function describeOmittedRecords(records: ImportRecord[]): string[] {
   return Object.entries(OMITTED_SUBJECTS).flatMap(([kind, subject]) => {
     const count = records.filter((record) => record.kind === kind).length;
-    return count === 0 ? [] : [`${formatCount(count, subject)} left out.`];
+    return count === 0 ? [] : [`${formatCount(count, ...subject)} left out.`];
   });
 }
 
@@ -77,7 +78,7 @@ function describeUnreadableRecords(file: ParsedFile): string[] {
   );
   if (records.length === 0) return [];
   return [
-    `${formatCount(records.length, ["row", "rows"])} of “${file.fileName}” couldn’t be read (see ${records[0].location}).`,
+    `${formatCount(records.length, "row")} of “${file.fileName}” couldn’t be read (see ${records[0].location}).`,
   ];
 }
 
@@ -87,7 +88,7 @@ function describeInvalidDates(shows: ShowRecord[]): string[] {
   );
   if (episodes.length === 0) return [];
   return [
-    `${formatCount(episodes.length, ["watched episode comes", "watched episodes come"])} without a date, because dates like “${episodes[0].invalidDateText}” can’t be read. Use YYYY-MM-DD to keep them.`,
+    `${formatCount(episodes.length, "watched episode comes", "watched episodes come")} without a date, because dates like “${episodes[0].invalidDateText}” can’t be read. Use YYYY-MM-DD to keep them.`,
   ];
 }
 
@@ -101,8 +102,4 @@ function describeUnknownFiles(files: ParsedFile[]): string[] {
   return unknownFiles.map(
     (file) => `“${file.fileName}” wasn’t recognised and was left out.`,
   );
-}
-
-function formatCount(count: number, [singular, plural]: PluralForms): string {
-  return `${count.toLocaleString("en-US")} ${count === 1 ? singular : plural}`;
 }

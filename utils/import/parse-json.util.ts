@@ -1,4 +1,4 @@
-import { ImportError } from "@/model";
+import { BACKUP_FORMAT, ImportError } from "@/model";
 import { SERIES_GUIDE_FORMAT } from "@/utils/import/formats/series-guide.util";
 import { readShowlyDocument } from "@/utils/import/formats/showly.util";
 import { TRAKT_FORMAT } from "@/utils/import/formats/trakt.util";
@@ -7,7 +7,6 @@ import { assertRowCount } from "@/utils/import/limits.util";
 import type { ParsedContent, ParsedHistory } from "@/utils/import/record.model";
 import { readListItems } from "@/utils/import/record.util";
 
-const BACKUP_FORMAT = "cuelight-backup";
 const TRAKT_ERRORS_FILE_NAME = "_errors.json";
 const LIST_FORMATS = [
   TRAKT_FORMAT,

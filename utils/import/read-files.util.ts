@@ -1,4 +1,5 @@
 import { type ImportedShow, ImportError, type PickedFile } from "@/model";
+import { sumItems } from "@/utils/common/collection.util";
 import { assertTraktHistory } from "@/utils/import/formats/trakt.util";
 import { assertFileSizes, assertRowCount } from "@/utils/import/limits.util";
 import { mergeShows } from "@/utils/import/merge-shows.util";
@@ -8,7 +9,7 @@ import type { ParsedFile, ShowRecord } from "@/utils/import/record.model";
 import { getRecords, getShowRecords } from "@/utils/import/record.util";
 import { isZip, readZipEntries } from "@/utils/import/zip.util";
 
-export type ImportContent =
+type ImportContent =
   /** `document.format` is "cuelight-backup"; the rest is not yet validated. */
   | { kind: "backup"; document: unknown }
   | {
@@ -66,11 +67,9 @@ async function readFileBytes(file: PickedFile): Promise<Uint8Array> {
 
 /** A JSON record with nested episodes counts as one row per watched episode. */
 function countRows(file: ParsedFile): number {
-  return getRecords(file).reduce((rowCount, record) => {
-    const episodeCount =
-      record.kind === "show" ? record.watchedEpisodes.length : 0;
-    return rowCount + Math.max(1, episodeCount);
-  }, 0);
+  return sumItems(getRecords(file), (record) =>
+    record.kind === "show" ? Math.max(1, record.watchedEpisodes.length) : 1,
+  );
 }
 
 function combineHistories(files: ParsedFile[]): ImportContent {
@@ -84,12 +83,12 @@ function combineHistories(files: ParsedFile[]): ImportContent {
   return {
     kind: "history",
     sourceName: [...new Set(sourceNames)].join(" and "),
-    shows: shows.map(toImportedShow),
+    shows: shows.map(convertShowRecord),
     notes: createNotes(files, shows),
   };
 }
 
-function toImportedShow(show: ShowRecord): ImportedShow {
+function convertShowRecord(show: ShowRecord): ImportedShow {
   const { title, year, tvdbId, imdbId } = show;
   const watchedEpisodes = show.watchedEpisodes.map(
     ({ season, number, watchedAt }) => ({ season, number, watchedAt }),

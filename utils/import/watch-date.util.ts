@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS, SECOND_MS } from "@/constants/durations";
 import type { Timestamp } from "@/model";
 import { isMissingValue } from "@/utils/import/field.util";
 import type { WatchDate } from "@/utils/import/record.model";
@@ -10,8 +11,6 @@ type DateOrderResolver = () => DateOrder | null;
 type CalendarDate = { year: number; month: number; day: number };
 
 const MAX_DATE_LENGTH = 64;
-const MILLISECONDS_PER_MINUTE = 60_000;
-const SECONDS_PER_DAY = 86_400;
 /** The spreadsheet serial number of 1970-01-01. */
 const UNIX_EPOCH_SERIAL_NUMBER = 25_569;
 
@@ -37,7 +36,7 @@ export function parseWatchDate(
   if (timestamp === null) {
     return { watchedAt: null, invalidDateText: text.slice(0, MAX_DATE_LENGTH) };
   }
-  return { watchedAt: timestamp < SECONDS_PER_DAY * 1000 ? null : timestamp };
+  return { watchedAt: timestamp < DAY_MS ? null : timestamp };
 }
 
 /** The order that `text` proves by a day above 12, or null. */
@@ -50,11 +49,11 @@ export function detectDateOrder(text: string): DateOrder | null {
 
 /** Epoch seconds, epoch milliseconds or a spreadsheet serial number. */
 function parseNumericTimestamp(text: string): Timestamp | null {
-  if (/^\d{9,10}(\.0+)?$/.test(text)) return Number(text) * 1000;
+  if (/^\d{9,10}(\.0+)?$/.test(text)) return Number(text) * SECOND_MS;
   if (/^\d{12,13}$/.test(text)) return Number(text);
   if (!/^\d{5}([.,]\d+)?$/.test(text)) return null;
   const dayCount = Number(text.replace(",", ".")) - UNIX_EPOCH_SERIAL_NUMBER;
-  return Math.round(dayCount * SECONDS_PER_DAY) * 1000;
+  return Math.round((dayCount * DAY_MS) / SECOND_MS) * SECOND_MS;
 }
 
 function parseDateTime(
@@ -90,9 +89,7 @@ function getUtcTimeOfDay(timeMatch: RegExpExecArray): number | null {
   const minuteCount =
     hour * 60 + Number(minute) + (offsetSign === "-" ? offset : -offset);
   const millisecond = Number(fraction.padEnd(3, "0").slice(0, 3));
-  return (
-    minuteCount * MILLISECONDS_PER_MINUTE + Number(second) * 1000 + millisecond
-  );
+  return minuteCount * MINUTE_MS + Number(second) * SECOND_MS + millisecond;
 }
 
 function parseNumericDate(

@@ -7,7 +7,7 @@ import {
   isNeededEntry,
 } from "@/utils/import/zip-entry-names.util";
 
-export type ZipEntry = { name: string; bytes: Uint8Array };
+type ZipEntry = { name: string; bytes: Uint8Array };
 
 const LOCAL_HEADER_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const EMPTY_ZIP_SIGNATURE = [0x50, 0x4b, 0x05, 0x06];

@@ -5,6 +5,7 @@ import { SHOW_COLORS } from "@/constants/palette";
 import {
   ALERT_MODES,
   type Backup,
+  BACKUP_FORMAT,
   type BackupShow,
   ImportError,
   type Preferences,
@@ -123,7 +124,7 @@ export function serializeBackup(
   now: Timestamp,
 ): string {
   const header = JSON.stringify({
-    format: "cuelight-backup",
+    format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     exportedAt: formatTimestamp(now),
     credit:

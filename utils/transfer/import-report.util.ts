@@ -3,7 +3,7 @@ import type { ImportEntryResult, ImportSkipReason } from "@/model";
 import { sumItems } from "../common/collection.util";
 
 /** A show of the file, with the number of its watched episodes that did not come in. */
-export type OmittedEntry = { id: number; label: string; episodeCount: number };
+type OmittedEntry = { id: number; label: string; episodeCount: number };
 
 type ImportReport = {
   addedShowCount: number;

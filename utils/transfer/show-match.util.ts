@@ -3,7 +3,7 @@ import type { CatalogueShow, ImportedShow } from "@/model";
 import { foldText } from "../common/text.util";
 
 /** Also ignores punctuation, which catalogues spell differently. */
-export function normalizeTitle(title: string): string {
+function normalizeTitle(title: string): string {
   return foldText(title)
     .replace(/&/g, "and")
     .replace(/[\s.,:;!?'"()\-–—]/g, "");
