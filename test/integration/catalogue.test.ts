@@ -67,7 +67,11 @@ describe("transport", () => {
   test("requests carry the User-Agent", async () => {
     const { server } = await startClient();
     const userAgent = "Cuelight/1.0.0";
-    const catalogue = createTvmazeCatalogue({ baseUrl: server.url, userAgent });
+    const catalogue = createTvmazeCatalogue({
+      baseUrl: server.url,
+      userAgent,
+      timing: { ...DEFAULT_TIMING, rateWindowMs: 1 },
+    });
 
     await catalogue.fetchShow(1, "interactive");
 

@@ -5,7 +5,7 @@ import {
   NEXT_WEEK,
   startLibrary,
   TONIGHT,
-} from "@/test/integration/alerts/alert-helpers";
+} from "@/test/integration/helpers";
 import type { Harness } from "@/test/support/harness";
 import { formatShortcutTitle } from "@/utils";
 

@@ -7,11 +7,11 @@ import {
 } from "@/test/catalogue/builders";
 import { loadRecordings } from "@/test/catalogue/recordings";
 import {
-  markEpisode,
+  listMarkedIds,
+  markEpisodes,
   publishAndRefresh,
   startLibrary,
-} from "@/test/integration/alerts/alert-helpers";
-import { listMarkedIds } from "@/test/integration/refresh/refresh-helpers";
+} from "@/test/integration/helpers";
 import type { Harness } from "@/test/support/harness";
 import { startHarness } from "@/test/support/start-harness";
 import { describeAirTime, formatCode } from "@/utils";
@@ -185,7 +185,7 @@ test("the recorded re-creation of an episode keeps its mark", async () => {
       .filter(({ _embedded }: TvmazeEpisode) => _embedded.show.id === 55016),
   }));
   const harness = await startLibrary([earlier]);
-  await markEpisode(harness, 2792872);
+  await markEpisodes(harness, 2792872);
 
   await publishAndRefresh(harness, later);
 

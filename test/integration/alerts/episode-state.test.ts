@@ -1,5 +1,3 @@
-import type { Harness } from "@/test/support/harness";
-
 import {
   advanceClock,
   buildHarbourLights,
@@ -9,7 +7,8 @@ import {
   startLibrary,
   TONIGHT,
   TWO_AM,
-} from "./alert-helpers";
+} from "@/test/integration/helpers";
+import type { Harness } from "@/test/support/harness";
 
 function getState({ services }: Harness, episodeId = 101) {
   return services.alerts.getEpisodeAlertState(episodeId);

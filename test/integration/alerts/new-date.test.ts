@@ -1,7 +1,4 @@
 import { buildEntry } from "@/test/catalogue/builders";
-import type { Harness } from "@/test/support/harness";
-import { startHarness } from "@/test/support/start-harness";
-
 import {
   advanceClock,
   buildHarbourLights,
@@ -12,7 +9,9 @@ import {
   publishAndRefresh,
   startLibrary,
   TONIGHT,
-} from "./alert-helpers";
+} from "@/test/integration/helpers";
+import type { Harness } from "@/test/support/harness";
+import { startHarness } from "@/test/support/start-harness";
 
 const UNDATED = buildHarbourLights([LAST_WEEK, null]);
 const DATED = buildHarbourLights([LAST_WEEK, NEXT_WEEK]);

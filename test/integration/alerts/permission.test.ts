@@ -1,6 +1,4 @@
 import { buildEntry } from "@/test/catalogue/builders";
-import { startHarness } from "@/test/support/start-harness";
-
 import {
   advanceClock,
   buildHarbourLights,
@@ -8,7 +6,8 @@ import {
   startLibrary,
   TONIGHT,
   TONIGHT_ALERT,
-} from "./alert-helpers";
+} from "@/test/integration/helpers";
+import { startHarness } from "@/test/support/start-harness";
 
 const entries = [
   buildHarbourLights([TONIGHT]),

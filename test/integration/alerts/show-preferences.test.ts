@@ -1,6 +1,5 @@
 import type { TimeOverride } from "@/model";
 import { buildEntry } from "@/test/catalogue/builders";
-
 import {
   buildHarbourLights,
   changeSettings,
@@ -11,7 +10,7 @@ import {
   startLibrary,
   TONIGHT,
   TONIGHT_ALERT,
-} from "./alert-helpers";
+} from "@/test/integration/helpers";
 
 const timeZone = "America/New_York";
 const ONE_DAY_LATER: TimeOverride = {

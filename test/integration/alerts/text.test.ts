@@ -5,7 +5,7 @@ import {
   startLibrary,
   TONIGHT,
   TWO_AM,
-} from "./alert-helpers";
+} from "@/test/integration/helpers";
 
 const NINE_AM = "2027-01-15T14:00Z";
 const NO_TIME = { airtime: "" };

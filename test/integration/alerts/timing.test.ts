@@ -2,14 +2,13 @@ import {
   advanceClock,
   buildHarbourLights,
   changeSettings,
-  markEpisode,
   NEXT_WEEK,
   publishAndRefresh,
   startLibrary,
   TONIGHT,
   TONIGHT_ALERT,
   TWO_AM,
-} from "./alert-helpers";
+} from "@/test/integration/helpers";
 
 const HELD_ALERT = "2027-01-09T12:00Z Harbour Lights S1E1 aired at 02:00";
 
@@ -105,7 +104,10 @@ describe("a held alert", () => {
     const harness = await startLibrary([buildHarbourLights([TWO_AM])]);
     advanceClock(harness, "2027-01-09T03:00-05:00");
 
-    const marks = await markEpisode(harness, 101);
+    const marks = await harness.services.watch.markWatched({
+      kind: "episode",
+      episodeId: 101,
+    });
     expect(harness.listPendingAlerts()).toEqual([]);
 
     await harness.services.watch.removeMarks(marks);

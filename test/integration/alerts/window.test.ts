@@ -1,5 +1,4 @@
 import { buildEntry } from "@/test/catalogue/builders";
-
 import {
   advanceClock,
   buildHarbourLights,
@@ -8,7 +7,7 @@ import {
   publishAndRefresh,
   startLibrary,
   TONIGHT,
-} from "./alert-helpers";
+} from "@/test/integration/helpers";
 
 const REMINDER = "Open Cuelight to keep alerts coming.";
 const FIFTIETH_ALERT = "2027-02-27T00:45Z Harbour Lights S1E50 airs at 20:00";

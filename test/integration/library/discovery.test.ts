@@ -1,15 +1,14 @@
 import { buildEntry, buildEpisode, buildShow } from "@/test/catalogue/builders";
-import type { HarnessOptions } from "@/test/support/harness";
-import { startHarness } from "@/test/support/start-harness";
-import { buildPreviewEpisodes, buildPreviewOutline } from "@/utils";
-
 import {
   addDaysToNow,
   buildEntries,
   NOW,
   ROW_LIMIT,
-  startWithStarredShows,
-} from "./library-helpers";
+  startLibrary,
+} from "@/test/integration/helpers";
+import type { HarnessOptions } from "@/test/support/harness";
+import { startHarness } from "@/test/support/start-harness";
+import { buildPreviewEpisodes, buildPreviewOutline } from "@/utils";
 
 function buildStreamingEntry(
   showId: number,
@@ -92,7 +91,7 @@ describe("a show preview", () => {
   });
 
   test("has the episode order and the outline of the starred show", async () => {
-    const { services } = await startWithStarredShows([
+    const { services } = await startLibrary([
       {
         show: buildShow(1, "Paper Moons"),
         episodes: [

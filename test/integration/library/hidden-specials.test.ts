@@ -1,6 +1,4 @@
 import { buildEpisode, buildShow } from "@/test/catalogue/builders";
-import type { Harness } from "@/test/support/harness";
-
 import {
   addDaysToNow,
   listMarkedIds,
@@ -9,13 +7,14 @@ import {
   listUpcomingIds,
   markEpisodes,
   ROW_LIMIT,
-  startWithStarredShows,
-} from "./library-helpers";
+  startLibrary,
+} from "@/test/integration/helpers";
+import type { Harness } from "@/test/support/harness";
 
 let harness: Harness;
 
 beforeEach(async () => {
-  harness = await startWithStarredShows([
+  harness = await startLibrary([
     {
       show: buildShow(1, "Harbour Lights"),
       episodes: [

@@ -1,7 +1,5 @@
 import type { EpisodeSelection } from "@/model";
 import { buildEpisode, buildShow } from "@/test/catalogue/builders";
-import type { Harness } from "@/test/support/harness";
-
 import {
   addDaysToNow,
   buildEntries,
@@ -11,8 +9,9 @@ import {
   listToWatchIds,
   markEpisodes,
   NOW,
-  startWithStarredShows,
-} from "./library-helpers";
+  startLibrary,
+} from "@/test/integration/helpers";
+import type { Harness } from "@/test/support/harness";
 
 // Show 2 has an old season, then three episodes released together whose ids are out of order.
 const TWO_SEASON_ENTRY = {
@@ -36,10 +35,7 @@ const SECOND_SEASON: EpisodeSelection = {
 let harness: Harness;
 
 beforeEach(async () => {
-  harness = await startWithStarredShows([
-    ...buildEntries(1, [-2]),
-    TWO_SEASON_ENTRY,
-  ]);
+  harness = await startLibrary([...buildEntries(1, [-2]), TWO_SEASON_ENTRY]);
 });
 
 describe("marking one episode", () => {

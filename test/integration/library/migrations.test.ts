@@ -1,14 +1,13 @@
 import { openDatabase } from "@/database/database";
 import { MIGRATIONS } from "@/database/migrations";
-import type { Harness } from "@/test/support/harness";
-
 import {
   buildEntries,
   listMarkedIds,
   listToWatchIds,
   markEpisodes,
-  startWithStarredShows,
-} from "./library-helpers";
+  startLibrary,
+} from "@/test/integration/helpers";
+import type { Harness } from "@/test/support/harness";
 
 const ADD_COLUMN = "ALTER TABLE show ADD COLUMN note TEXT DEFAULT 'none'";
 const DELETE_THEN_FAIL = "DELETE FROM watch_mark; DROP TABLE missing_table";
@@ -16,7 +15,7 @@ const DELETE_THEN_FAIL = "DELETE FROM watch_mark; DROP TABLE missing_table";
 let harness: Harness;
 
 beforeEach(async () => {
-  harness = await startWithStarredShows(buildEntries(1, [-2, -1]));
+  harness = await startLibrary(buildEntries(1, [-2, -1]));
   await markEpisodes(harness, 101);
 });
 

@@ -3,10 +3,6 @@ import * as fc from "fast-check";
 import { DAY_MS } from "@/constants/durations";
 import type { EpisodeItem } from "@/model";
 import { buildEpisode, buildShow } from "@/test/catalogue/builders";
-import type { Harness } from "@/test/support/harness";
-import { startHarness } from "@/test/support/start-harness";
-import { sumItems } from "@/utils";
-
 import {
   addDaysToNow,
   buildEntries,
@@ -15,7 +11,10 @@ import {
   listShows,
   NOW,
   ROW_LIMIT,
-} from "./library-helpers";
+} from "@/test/integration/helpers";
+import type { Harness } from "@/test/support/harness";
+import { startHarness } from "@/test/support/start-harness";
+import { sumItems } from "@/utils";
 
 const showIds = fc.integer({ min: 1, max: 2 });
 // Whole days, so that the clock often equals an air time or the seven-day boundary.

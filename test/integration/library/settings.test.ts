@@ -1,12 +1,12 @@
-import { startHarness } from "@/test/support/start-harness";
-
 import {
   buildEntries,
   failStatements,
   listMarkedIds,
+  listNonEmptyTables,
   markEpisodes,
-  startWithStarredShows,
-} from "./library-helpers";
+  startLibrary,
+} from "@/test/integration/helpers";
+import { startHarness } from "@/test/support/start-harness";
 
 const DEFAULT_SETTINGS = {
   notificationsOn: true,
@@ -44,7 +44,7 @@ describe("settings", () => {
   });
 
   test("revert only the change whose write failed, in the alerts too", async () => {
-    const harness = await startWithStarredShows(buildEntries(1, [1]));
+    const harness = await startLibrary(buildEntries(1, [1]));
     const { changePreferences, store } = harness.services.settings;
     jest
       .spyOn(harness.storage, "setItem")
@@ -82,7 +82,7 @@ describe("settings", () => {
 
 describe("deleting all data", () => {
   async function startWithData() {
-    const harness = await startWithStarredShows(buildEntries(2, [-1, 1]));
+    const harness = await startLibrary(buildEntries(2, [-1, 1]));
     await markEpisodes(harness, 101);
     await harness.services.settings.changePreferences({
       leadMinutes: 0,
@@ -95,17 +95,12 @@ describe("deleting all data", () => {
   }
 
   test("empties every table", async () => {
-    const { services, sqlite } = await startWithData();
+    const harness = await startWithData();
+    expect(listNonEmptyTables(harness)).toContainEqual({ name: "watch_mark" });
 
-    await services.settings.deleteAllData();
+    await harness.services.settings.deleteAllData();
 
-    const tables = sqlite.selectRows(
-      "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
-    );
-    expect(tables).toContainEqual({ name: "watch_mark" });
-    expect(
-      tables.flatMap(({ name }) => sqlite.selectRows(`SELECT * FROM ${name}`)),
-    ).toEqual([]);
+    expect(listNonEmptyTables(harness)).toEqual([]);
   });
 
   test("cancels the alerts and resets the shortcuts", async () => {

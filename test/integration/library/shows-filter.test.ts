@@ -1,13 +1,12 @@
 import { buildEntry } from "@/test/catalogue/builders";
-import { createHarness, type Harness } from "@/test/support/harness";
-
 import {
   buildEntries,
   listShowIds,
   listShows,
   markEpisodes,
-  startWithStarredShows,
-} from "./library-helpers";
+  startLibrary,
+} from "@/test/integration/helpers";
+import { createHarness, type Harness } from "@/test/support/harness";
 
 describe("the name filter", () => {
   const SORTED_NAMES = [
@@ -54,7 +53,7 @@ describe("the name filter", () => {
 });
 
 test("Only with unwatched counts aired episodes of any age, and no future ones", async () => {
-  const harness = await startWithStarredShows(buildEntries(2, [-100, 1]));
+  const harness = await startLibrary(buildEntries(2, [-100, 1]));
   await markEpisodes(harness, 101);
 
   expect(await listShowIds(harness, { onlyUnwatched: true })).toEqual([2]);

@@ -1,6 +1,4 @@
 import { buildEntry } from "@/test/catalogue/builders";
-import { startHarness } from "@/test/support/start-harness";
-
 import {
   buildEntries,
   failStatements,
@@ -13,12 +11,13 @@ import {
   markEpisodes,
   NOW,
   starShow,
-  startWithStarredShows,
-} from "./library-helpers";
+  startLibrary,
+} from "@/test/integration/helpers";
+import { startHarness } from "@/test/support/start-harness";
 
 describe("starring", () => {
   test("schedules the alert for the show's next episode", async () => {
-    const harness = await startWithStarredShows([
+    const harness = await startLibrary([
       buildEntry(1, "Harbour Lights", ["2027-01-09T01:00Z"]),
     ]);
 
@@ -28,7 +27,7 @@ describe("starring", () => {
   });
 
   test("keeps the star time and colour of a show that is starred twice", async () => {
-    const harness = await startWithStarredShows(buildEntries(1), {
+    const harness = await startLibrary(buildEntries(1), {
       freeShowLimit: 1,
     });
     harness.setNow("2027-02-01T00:00Z");
@@ -66,7 +65,7 @@ describe("starring", () => {
 
 describe("colours", () => {
   test("are assigned in index order and repeat after twelve", async () => {
-    const harness = await startWithStarredShows(buildEntries(14));
+    const harness = await startLibrary(buildEntries(14));
 
     const shows = await listShows(harness);
 
@@ -133,7 +132,7 @@ describe("the free limit", () => {
 
 describe("unstarring", () => {
   async function startWithMarks() {
-    const harness = await startWithStarredShows(buildEntries(2, [-2, -1, 1]), {
+    const harness = await startLibrary(buildEntries(2, [-2, -1, 1]), {
       freeShowLimit: 2,
     });
     await markEpisodes(harness, 101, 201);

@@ -1,13 +1,12 @@
 import { buildEpisode, buildShow } from "@/test/catalogue/builders";
-import { startHarness } from "@/test/support/start-harness";
-
 import {
   addDaysToNow,
   buildEntries,
   markEpisodes,
   NOW,
-  startWithStarredShows,
-} from "./library-helpers";
+  startLibrary,
+} from "@/test/integration/helpers";
+import { startHarness } from "@/test/support/start-harness";
 
 test("an empty library has zero totals and twelve empty months", async () => {
   const { services } = await startHarness();
@@ -22,7 +21,7 @@ test("an empty library has zero totals and twelve empty months", async () => {
 });
 
 test("the totals add the known runtimes of aired episodes", async () => {
-  const harness = await startWithStarredShows([
+  const harness = await startLibrary([
     {
       show: buildShow(1, "Harbour Lights"),
       episodes: [
@@ -43,7 +42,7 @@ test("the totals add the known runtimes of aired episodes", async () => {
 });
 
 test("hidden specials are left out of the months, as they are of the totals", async () => {
-  const harness = await startWithStarredShows([
+  const harness = await startLibrary([
     {
       show: buildShow(1, "Harbour Lights"),
       episodes: [
@@ -63,7 +62,7 @@ test("hidden specials are left out of the months, as they are of the totals", as
 });
 
 test("the most-watched shows are ranked, without unwatched ones", async () => {
-  const harness = await startWithStarredShows(buildEntries(3, [-2, -1]));
+  const harness = await startLibrary(buildEntries(3, [-2, -1]));
   await markEpisodes(harness, 101, 301, 302);
 
   const { mostWatchedShows } = await harness.services.library.getStatistics();
@@ -75,7 +74,7 @@ test("the most-watched shows are ranked, without unwatched ones", async () => {
 });
 
 test("marks are counted by colour in the last twelve local months", async () => {
-  const harness = await startWithStarredShows(buildEntries(2, [-500, -499]));
+  const harness = await startLibrary(buildEntries(2, [-500, -499]));
   // Midnight in New York is 05:00Z.
   for (const [episodeId, watchedAt] of [
     [101, "2026-02-01T04:59Z"],

@@ -1,17 +1,25 @@
 import type { BillingMode } from "@/dev/local-billing";
 import type { StoreEntitlement } from "@/model";
-import type { Harness } from "@/test/support/harness";
-import { startHarness } from "@/test/support/start-harness";
-
 import {
   buildEntries,
-  createDeferred,
   listShowIds,
   listUpcomingIds,
   starShow,
-} from "./library-helpers";
+} from "@/test/integration/helpers";
+import type { Harness } from "@/test/support/harness";
+import { startHarness } from "@/test/support/start-harness";
 
 const FREE = { isUnlimited: false, expiresAt: null };
+
+function createDeferred<Value = void>() {
+  let resolve!: (value: Value) => void;
+  let reject!: (error: Error) => void;
+  const promise = new Promise<Value>((onResolve, onReject) => {
+    resolve = onResolve;
+    reject = onReject;
+  });
+  return { promise, resolve, reject };
+}
 
 /** Shows 1 and 2 of 4 are starred. */
 async function startAtLimit() {

@@ -1,7 +1,5 @@
 import type { TimeOverride } from "@/model";
 import { buildEpisode, buildShow } from "@/test/catalogue/builders";
-import type { Harness } from "@/test/support/harness";
-
 import {
   addDaysToNow,
   buildEntries,
@@ -11,8 +9,9 @@ import {
   listUpcomingIds,
   markEpisodes,
   ROW_LIMIT,
-  startWithStarredShows,
-} from "./library-helpers";
+  startLibrary,
+} from "@/test/integration/helpers";
+import type { Harness } from "@/test/support/harness";
 
 function overrideFirstShow(
   { services }: Harness,
@@ -22,7 +21,7 @@ function overrideFirstShow(
 }
 
 test("a shift reorders Upcoming and leaves other shows unmoved", async () => {
-  const harness = await startWithStarredShows(buildEntries(2, [1]));
+  const harness = await startLibrary(buildEntries(2, [1]));
 
   await overrideFirstShow(harness, createShift(1, 3));
 
@@ -37,7 +36,7 @@ test("a shift reorders Upcoming and leaves other shows unmoved", async () => {
 });
 
 test("an episode shifted into the future is upcoming and cannot be marked", async () => {
-  const harness = await startWithStarredShows(buildEntries(1, [-1]));
+  const harness = await startLibrary(buildEntries(1, [-1]));
 
   await overrideFirstShow(harness, createShift(2));
 
@@ -47,7 +46,7 @@ test("an episode shifted into the future is upcoming and cannot be marked", asyn
 });
 
 test("an episode shifted into the past is in To Watch and can be marked", async () => {
-  const harness = await startWithStarredShows(buildEntries(1, [1]));
+  const harness = await startLibrary(buildEntries(1, [1]));
 
   await overrideFirstShow(harness, createShift(-2));
   expect(await listToWatchIds(harness)).toEqual([101]);
@@ -57,7 +56,7 @@ test("an episode shifted into the past is in To Watch and can be marked", async 
 });
 
 test("the seven-day rule uses the shifted time", async () => {
-  const harness = await startWithStarredShows(buildEntries(1, [-38, -37]));
+  const harness = await startLibrary(buildEntries(1, [-38, -37]));
 
   await overrideFirstShow(harness, createShift(30));
 
@@ -65,7 +64,7 @@ test("the seven-day rule uses the shifted time", async () => {
 });
 
 test("a mark survives a shift into the future", async () => {
-  const harness = await startWithStarredShows(buildEntries(1, [-1]));
+  const harness = await startLibrary(buildEntries(1, [-1]));
   await markEpisodes(harness, 101);
 
   await overrideFirstShow(harness, createShift(7));
@@ -74,7 +73,7 @@ test("a mark survives a shift into the future", async () => {
 });
 
 test("removing an override restores the announced time", async () => {
-  const harness = await startWithStarredShows(buildEntries(1, [1]));
+  const harness = await startLibrary(buildEntries(1, [1]));
   await overrideFirstShow(harness, createShift(3, -2));
 
   await overrideFirstShow(harness, null);
@@ -85,7 +84,7 @@ test("removing an override restores the announced time", async () => {
 });
 
 test("a refresh applies the shift once, to old and new episodes", async () => {
-  const harness = await startWithStarredShows(buildEntries(1, [1]));
+  const harness = await startLibrary(buildEntries(1, [1]));
   await overrideFirstShow(harness, createShift(1));
   harness.server.publishEntry(buildEntries(1, [1, 8])[0]);
 
@@ -98,7 +97,7 @@ test("a refresh applies the shift once, to old and new episodes", async () => {
 });
 
 test("a fixed time gives a clock time to an episode with none announced", async () => {
-  const harness = await startWithStarredShows([
+  const harness = await startLibrary([
     {
       show: buildShow(1, "Paper Moons"),
       episodes: [buildEpisode(101, "2027-01-15T12:00Z", { airtime: "" })],

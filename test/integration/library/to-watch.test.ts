@@ -1,6 +1,5 @@
 import { SECOND_MS } from "@/constants/durations";
 import { buildEntry } from "@/test/catalogue/builders";
-
 import {
   addDaysToNow,
   buildEntries,
@@ -8,13 +7,13 @@ import {
   listUpcomingIds,
   markEpisodes,
   ROW_LIMIT,
-  startWithStarredShows,
-} from "./library-helpers";
+  startLibrary,
+} from "@/test/integration/helpers";
 
 describe("To Watch", () => {
   test("starts exactly seven days before the star", async () => {
     const boundary = addDaysToNow(-7);
-    const harness = await startWithStarredShows([
+    const harness = await startLibrary([
       buildEntry(1, "Harbour Lights", [boundary - SECOND_MS, boundary]),
     ]);
 
@@ -23,7 +22,7 @@ describe("To Watch", () => {
   });
 
   test("keeps an unwatched episode however old it becomes", async () => {
-    const harness = await startWithStarredShows(buildEntries(1, [-6]));
+    const harness = await startLibrary(buildEntries(1, [-6]));
 
     harness.device.now = addDaysToNow(400);
 
@@ -31,7 +30,7 @@ describe("To Watch", () => {
   });
 
   test("takes an episode from Upcoming exactly at its air time", async () => {
-    const harness = await startWithStarredShows(buildEntries(1, [1]));
+    const harness = await startLibrary(buildEntries(1, [1]));
 
     harness.device.now = addDaysToNow(1) - 1;
     expect(await listUpcomingIds(harness)).toEqual([101]);
@@ -43,7 +42,7 @@ describe("To Watch", () => {
   });
 
   test("omits an undated episode, as Upcoming does", async () => {
-    const harness = await startWithStarredShows([
+    const harness = await startLibrary([
       buildEntry(1, "Harbour Lights", [null]),
     ]);
 
@@ -52,7 +51,7 @@ describe("To Watch", () => {
   });
 
   test("lists each show's oldest episodes under its full unwatched count", async () => {
-    const harness = await startWithStarredShows(buildEntries(2, [-1, -3, -2]));
+    const harness = await startLibrary(buildEntries(2, [-1, -3, -2]));
     await markEpisodes(harness, 202);
 
     expect(
@@ -83,9 +82,7 @@ describe("Up next", () => {
     ],
     ["omits a show whose aired episodes are all watched", [101, 102, 103], []],
   ])("%s", async (_, markedIds, expected) => {
-    const harness = await startWithStarredShows(
-      buildEntries(1, [-300, -200, -100, 1]),
-    );
+    const harness = await startLibrary(buildEntries(1, [-300, -200, -100, 1]));
 
     await markEpisodes(harness, ...markedIds);
 

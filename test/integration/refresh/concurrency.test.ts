@@ -1,35 +1,26 @@
 import {
   buildHarbourLights,
   LAST_WEEK,
-  markEpisode,
+  listMarkedIds,
+  listNonEmptyTables,
+  markEpisodes,
   NEXT_WEEK,
   publishAndRefresh,
   startLibrary,
   TONIGHT,
-} from "@/test/integration/alerts/alert-helpers";
+} from "@/test/integration/helpers";
 import type { Harness } from "@/test/support/harness";
 
 import {
   advanceHours,
-  buildEntries,
+  buildOneEpisodeShows,
   getEpisodesPath,
   hasRefreshFailed,
-  listMarkedIds,
   listUpdatedShowIds,
   publishNewAirTimes,
   runDuringRequest,
   runRefresh,
 } from "./refresh-helpers";
-
-function listNonEmptyTables({ sqlite }: Harness) {
-  return sqlite
-    .selectRows(
-      "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
-    )
-    .filter(
-      ({ name }) => sqlite.selectRows(`SELECT 1 FROM ${name}`).length > 0,
-    );
-}
 
 test("a second caller joins the running refresh", async () => {
   const { services, server } = await startLibrary();
@@ -43,7 +34,7 @@ test("a second caller joins the running refresh", async () => {
 });
 
 test("each show is saved as it arrives, without waiting for a slow one", async () => {
-  const harness = await startLibrary(buildEntries(2));
+  const harness = await startLibrary(buildOneEpisodeShows(2));
   publishNewAirTimes(harness, 2);
   const firstSavedIds = new Promise((resolve) =>
     harness.services.changes.subscribeToChanges(async () =>
@@ -60,7 +51,7 @@ test("each show is saved as it arrives, without waiting for a slow one", async (
 test("a mark made while the show's answer is on its way survives, also a restart", async () => {
   const harness = await startLibrary([buildHarbourLights([LAST_WEEK])]);
   runDuringRequest(harness, getEpisodesPath(1), () =>
-    markEpisode(harness, 101),
+    markEpisodes(harness, 101),
   );
 
   await publishAndRefresh(
@@ -79,7 +70,7 @@ test("a slow answer does not overwrite a newer one and its marks", async () => {
     advanceHours(harness, 1);
     harness.server.publishEntry(buildHarbourLights([TONIGHT, LAST_WEEK]));
     await harness.services.showUpdates.updateShow(1, "interactive");
-    await markEpisode(harness, 102);
+    await markEpisodes(harness, 102);
   });
 
   await runRefresh(harness);
@@ -102,7 +93,7 @@ describe.each([getEpisodesPath(1), "/shows/1"])(
       ]);
       advanceHours(harness, 7 * 24);
       harness.scheduler.deliverDueAlerts(harness.device.now);
-      await markEpisode(harness, 101);
+      await markEpisodes(harness, 101);
       runDuringRequest(harness, path, () => removeShow(harness));
 
       await runRefresh(harness);
@@ -115,7 +106,7 @@ describe.each([getEpisodesPath(1), "/shows/1"])(
 );
 
 test("a refresh that deleting all data interrupts records no refresh time", async () => {
-  const harness = await startLibrary(buildEntries(11));
+  const harness = await startLibrary(buildOneEpisodeShows(11));
   const { refresh, settings } = harness.services;
   runDuringRequest(harness, "/updates/shows?since=day", settings.deleteAllData);
 
@@ -125,7 +116,7 @@ test("a refresh that deleting all data interrupts records no refresh time", asyn
 });
 
 test("a refresh requested after a cancellation does not join the cancelled one", async () => {
-  const harness = await startLibrary(buildEntries(1));
+  const harness = await startLibrary(buildOneEpisodeShows(1));
   const { refresh } = harness.services;
   publishNewAirTimes(harness, 1);
   void refresh.refreshLibrary();

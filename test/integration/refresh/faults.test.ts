@@ -4,15 +4,15 @@ import { buildEntry, buildEpisode, buildShow } from "@/test/catalogue/builders";
 import { type Fault, FAULTS } from "@/test/catalogue/faults";
 import {
   LAST_WEEK,
-  markEpisode,
+  markEpisodes,
   NEXT_WEEK,
   startLibrary,
   TONIGHT,
-} from "@/test/integration/alerts/alert-helpers";
+} from "@/test/integration/helpers";
 import type { Harness } from "@/test/support/harness";
 
 import {
-  buildEntries,
+  buildOneEpisodeShows,
   clearFaults,
   failRequest,
   getEpisodesPath,
@@ -53,9 +53,9 @@ const REQUEST_PATHS = {
 };
 
 async function startOutdatedLibrary(showCount = 2) {
-  const unchangedEntries = buildEntries(showCount, LAST_WEEK).slice(2);
+  const unchangedEntries = buildOneEpisodeShows(showCount, LAST_WEEK).slice(2);
   const harness = await startLibrary([...OLD_ENTRIES, ...unchangedEntries]);
-  await markEpisode(harness, 101);
+  await markEpisodes(harness, 101);
   NEW_ENTRIES.forEach(harness.server.publishEntry);
   return harness;
 }
@@ -82,7 +82,7 @@ function injectFault(
   // Only the unanswered request gets a short timeout, so that no other can exceed it.
   const shortTimeoutCatalogue = createTvmazeCatalogue({
     baseUrl: harness.server.url,
-    timing: { ...DEFAULT_TIMING, timeoutMs: 20 },
+    timing: { ...DEFAULT_TIMING, timeoutMs: 20, rateWindowMs: 1 },
   });
   jest
     .spyOn(harness.adapters.catalogue, method)

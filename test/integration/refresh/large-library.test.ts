@@ -3,13 +3,13 @@ import { CatalogueError } from "@/model";
 import { buildEntry } from "@/test/catalogue/builders";
 import {
   LAST_WEEK,
-  markEpisode,
+  markEpisodes,
   startLibrary,
-} from "@/test/integration/alerts/alert-helpers";
+} from "@/test/integration/helpers";
 
 import {
   advanceHours,
-  buildEntries,
+  buildOneEpisodeShows,
   clearFaults,
   failRequest,
   getEpisodesPath,
@@ -24,7 +24,7 @@ import {
 const DAY_UPDATES = "/updates/shows?since=day";
 
 function startElevenShows() {
-  return startLibrary(buildEntries(11));
+  return startLibrary(buildOneEpisodeShows(11));
 }
 
 test("eleven shows ask what changed, then fetch only that", async () => {
@@ -127,9 +127,9 @@ test("an edit made while the app was suspended during a request is found later",
 });
 
 test("an empty list that was ignored does not hide the show's edit", async () => {
-  const harness = await startLibrary(buildEntries(11, LAST_WEEK));
+  const harness = await startLibrary(buildOneEpisodeShows(11, LAST_WEEK));
   const entry = buildEntry(1, "Show 1", [LAST_WEEK, NEW_AIR_TIME]);
-  await markEpisode(harness, 101);
+  await markEpisodes(harness, 101);
   harness.server.publishEntry({ ...entry, episodes: [] });
   advanceHours(harness, 3);
   await runRefresh(harness);
@@ -168,7 +168,7 @@ test("a show not fetched for 28 days is fetched, and does not widen the window",
 });
 
 test("60 shows are current after two refreshes of 40 answers each", async () => {
-  const harness = await startLibrary(buildEntries(60));
+  const harness = await startLibrary(buildOneEpisodeShows(60));
   const { server } = harness;
   publishNewAirTimes(harness, 60);
   server.interceptRequest = () =>
@@ -185,7 +185,7 @@ test("60 shows are current after two refreshes of 40 answers each", async () => 
 test.each(["unreachable", "timeout", "rateLimited"] as const)(
   "ten consecutive %s errors end the refresh",
   async (kind) => {
-    const harness = await startLibrary(buildEntries(20));
+    const harness = await startLibrary(buildOneEpisodeShows(20));
     const fetchEpisodes = jest
       .spyOn(harness.adapters.catalogue, "fetchEpisodes")
       .mockRejectedValue(new CatalogueError(kind, "Injected failure"));

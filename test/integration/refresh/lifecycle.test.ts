@@ -4,11 +4,11 @@ import {
   listNightlyAirTimes,
   startLibrary,
   TONIGHT_ALERT,
-} from "@/test/integration/alerts/alert-helpers";
+} from "@/test/integration/helpers";
 
 import {
   advanceHours,
-  buildEntries,
+  buildOneEpisodeShows,
   failRequest,
   getEpisodesPath,
   hasRefreshFailed,
@@ -110,7 +110,7 @@ describe("a refresh that was suspended for seven hours", () => {
   });
 
   test("is repeated for a caller that joins it on resuming", async () => {
-    const harness = await startLibrary(buildEntries(1));
+    const harness = await startLibrary(buildOneEpisodeShows(1));
     let joinedRefresh: Promise<void> | undefined;
     runDuringRequest(harness, getEpisodesPath(1), () => {
       publishNewAirTimes(harness, 1);

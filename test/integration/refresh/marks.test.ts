@@ -6,15 +6,16 @@ import {
 import {
   buildHarbourLights,
   LAST_WEEK,
-  markEpisode,
+  listMarkedIds,
+  markEpisodes,
   NEXT_WEEK,
   publishAndRefresh,
   startLibrary,
   TONIGHT,
   TONIGHT_ALERT,
-} from "@/test/integration/alerts/alert-helpers";
+} from "@/test/integration/helpers";
 
-import { advanceHours, listMarkedIds } from "./refresh-helpers";
+import { advanceHours } from "./refresh-helpers";
 
 const YESTERDAY = "2027-01-08T01:00Z";
 const show = buildShow(1, "Harbour Lights");
@@ -27,7 +28,7 @@ type Replacement = {
   expectedIds: number[];
 };
 
-function buildTitled(
+function buildTitledEpisode(
   id: number,
   airsAt: string,
   number: number | null,
@@ -36,15 +37,15 @@ function buildTitled(
   return buildEpisode(id, airsAt, { number, name });
 }
 
-const PILOT = buildTitled(1, LAST_WEEK, 1, "Pilot");
+const PILOT = buildTitledEpisode(1, LAST_WEEK, 1, "Pilot");
 
 test.each<Replacement>([
   {
     rule: "moves to a known id with the same date and title",
-    before: [PILOT, buildTitled(2, LAST_WEEK, 2, "Pilot")],
+    before: [PILOT, buildTitledEpisode(2, LAST_WEEK, 2, "Pilot")],
     after: [
-      buildTitled(2, LAST_WEEK, 2, "Pilot"),
-      buildTitled(3, LAST_WEEK, 1, "Other"),
+      buildTitledEpisode(2, LAST_WEEK, 2, "Pilot"),
+      buildTitledEpisode(3, LAST_WEEK, 1, "Other"),
     ],
     expectedIds: [2],
   },
@@ -52,8 +53,8 @@ test.each<Replacement>([
     rule: "prefers the only new id on its date to one with its code",
     before: [PILOT],
     after: [
-      buildTitled(2, YESTERDAY, 1, "A"),
-      buildTitled(3, LAST_WEEK, 5, "B"),
+      buildTitledEpisode(2, YESTERDAY, 1, "A"),
+      buildTitledEpisode(3, LAST_WEEK, 5, "B"),
     ],
     expectedIds: [3],
   },
@@ -61,53 +62,53 @@ test.each<Replacement>([
     rule: "moves by code when several new ids share its date",
     before: [PILOT],
     after: [
-      buildTitled(2, LAST_WEEK, 2, "A"),
-      buildTitled(3, LAST_WEEK, 1, "B"),
+      buildTitledEpisode(2, LAST_WEEK, 2, "A"),
+      buildTitledEpisode(3, LAST_WEEK, 1, "B"),
     ],
     expectedIds: [3],
   },
   {
     rule: "moves by code within a drop that has one title",
-    before: [PILOT, buildTitled(2, LAST_WEEK, 2, "Pilot")],
+    before: [PILOT, buildTitledEpisode(2, LAST_WEEK, 2, "Pilot")],
     after: [
-      buildTitled(3, LAST_WEEK, 2, "Pilot"),
-      buildTitled(4, LAST_WEEK, 1, "Pilot"),
+      buildTitledEpisode(3, LAST_WEEK, 2, "Pilot"),
+      buildTitledEpisode(4, LAST_WEEK, 1, "Pilot"),
     ],
     expectedIds: [4],
   },
   {
     rule: "never shares a replacement with another mark",
-    before: [PILOT, buildTitled(2, LAST_WEEK, 2, "Pilot")],
+    before: [PILOT, buildTitledEpisode(2, LAST_WEEK, 2, "Pilot")],
     markedIds: [1, 2],
     after: [
-      buildTitled(7, LAST_WEEK, 7, "Pilot"),
-      buildTitled(8, LAST_WEEK, 8, "Pilot"),
+      buildTitledEpisode(7, LAST_WEEK, 7, "Pilot"),
+      buildTitledEpisode(8, LAST_WEEK, 8, "Pilot"),
     ],
     expectedIds: [7, 8],
   },
   {
     rule: "does not move to a known id that only shares its date and code",
-    before: [PILOT, buildTitled(2, LAST_WEEK, 2, "Second")],
-    after: [buildTitled(2, LAST_WEEK, 1, "Second")],
+    before: [PILOT, buildTitledEpisode(2, LAST_WEEK, 2, "Second")],
+    after: [buildTitledEpisode(2, LAST_WEEK, 1, "Second")],
     expectedIds: [],
   },
   {
     rule: "does not move to an episode that has not aired",
     before: [PILOT],
-    after: [buildTitled(2, NEXT_WEEK, 1, "Pilot")],
+    after: [buildTitledEpisode(2, NEXT_WEEK, 1, "Pilot")],
     expectedIds: [],
   },
   {
     rule: "does not move between specials by their null number",
-    before: [buildTitled(1, LAST_WEEK, null, "Recap")],
-    after: [buildTitled(2, YESTERDAY, null, "Bloopers")],
+    before: [buildTitledEpisode(1, LAST_WEEK, null, "Recap")],
+    after: [buildTitledEpisode(2, YESTERDAY, null, "Bloopers")],
     expectedIds: [],
   },
 ])(
   "the mark of a removed episode $rule",
   async ({ before, markedIds = [1], after, expectedIds }) => {
     const harness = await startLibrary([{ show, episodes: before }]);
-    for (const episodeId of markedIds) await markEpisode(harness, episodeId);
+    await markEpisodes(harness, ...markedIds);
 
     await publishAndRefresh(harness, { show, episodes: after });
 
@@ -131,7 +132,7 @@ test("an episode re-created with a new id, code and title keeps its watch date",
   };
   const harness = await startLibrary([{ show, episodes: [original] }]);
   const watchedAt = harness.device.now;
-  await markEpisode(harness, 2792872);
+  await markEpisodes(harness, 2792872);
 
   advanceHours(harness, 24);
   await publishAndRefresh(harness, { show, episodes: [recreated] });
@@ -144,7 +145,7 @@ test("an episode re-created with a new id, code and title keeps its watch date",
 test("an empty list followed by the full list loses no mark and sends no notice", async () => {
   const entry = buildHarbourLights([TONIGHT, LAST_WEEK]);
   const harness = await startLibrary([entry]);
-  await markEpisode(harness, 102);
+  await markEpisodes(harness, 102);
 
   await publishAndRefresh(harness, { show, episodes: [] });
   await publishAndRefresh(harness, entry);

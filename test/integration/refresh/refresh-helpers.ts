@@ -7,7 +7,7 @@ export const OLD_AIR_TIME = "2027-06-02T00:00Z";
 export const NEW_AIR_TIME = "2027-06-03T00:00Z";
 
 /** Shows 1 to `showCount`, each with one episode. */
-export function buildEntries(showCount: number, airsAt = OLD_AIR_TIME) {
+export function buildOneEpisodeShows(showCount: number, airsAt = OLD_AIR_TIME) {
   return Array.from({ length: showCount }, (_, index) =>
     buildEntry(index + 1, `Show ${index + 1}`, [airsAt]),
   );
@@ -15,7 +15,7 @@ export function buildEntries(showCount: number, airsAt = OLD_AIR_TIME) {
 
 /** Moves the episode of shows 1 to `showCount` to `NEW_AIR_TIME` in the catalogue. */
 export function publishNewAirTimes({ server }: Harness, showCount: number) {
-  buildEntries(showCount, NEW_AIR_TIME).forEach(server.publishEntry);
+  buildOneEpisodeShows(showCount, NEW_AIR_TIME).forEach(server.publishEntry);
 }
 
 export function listUpdatedShowIds({ sqlite }: Harness): number[] {
@@ -24,12 +24,6 @@ export function listUpdatedShowIds({ sqlite }: Harness): number[] {
       `SELECT showId FROM episode WHERE airstamp = ${Date.parse(NEW_AIR_TIME)} ORDER BY showId`,
     )
     .map(({ showId }) => showId);
-}
-
-export function listMarkedIds({ sqlite }: Harness): number[] {
-  return sqlite
-    .selectRows("SELECT episodeId FROM watch_mark ORDER BY episodeId")
-    .map(({ episodeId }) => episodeId);
 }
 
 export function getEpisodesPath(showId: number) {

@@ -1,11 +1,11 @@
 import { createTvmazeCatalogue } from "@/adapters/tvmaze/catalogue";
 import { DEFAULT_TIMING } from "@/adapters/tvmaze/request-scheduler";
-import { changeSettings } from "@/test/integration/alerts/alert-helpers";
+import { changeSettings } from "@/test/integration/helpers";
 import { startHarness } from "@/test/support/start-harness";
 
 import {
   advanceHours,
-  buildEntries,
+  buildOneEpisodeShows,
   listUpdatedShowIds,
   publishNewAirTimes,
   recordEpisodeWrites,
@@ -18,7 +18,7 @@ const SERVER_WINDOW_MS = 10_000 * TIME_SCALE;
 
 /** 200 shows whose records are over a week old, on a server that allows 20 calls per window. */
 async function startRateLimitedLibrary() {
-  const entries = buildEntries(200);
+  const entries = buildOneEpisodeShows(200);
   const harness = await startHarness({ entries });
   // Spares the setup a re-plan for each star.
   await changeSettings(harness, { notificationsOn: false });

@@ -2,22 +2,23 @@ import { buildEntry, buildEpisode } from "@/test/catalogue/builders";
 import {
   buildHarbourLights,
   LAST_WEEK,
-  markEpisode,
+  listMarkedIds,
+  listShows,
+  markEpisodes,
   NEXT_WEEK,
   publishAndRefresh,
   startLibrary,
   TONIGHT,
   TONIGHT_ALERT,
-} from "@/test/integration/alerts/alert-helpers";
+} from "@/test/integration/helpers";
 
 import {
   advanceHours,
-  buildEntries,
+  buildOneEpisodeShows,
   clearFaults,
   failRequest,
   getEpisodesPath,
   hasRefreshFailed,
-  listMarkedIds,
   listUpdatedShowIds,
   OLD_AIR_TIME,
   publishNewAirTimes,
@@ -26,7 +27,7 @@ import {
 } from "./refresh-helpers";
 
 test("ten shows have every episode list fetched, and nothing else", async () => {
-  const entries = buildEntries(10);
+  const entries = buildOneEpisodeShows(10);
   const harness = await startLibrary(entries);
 
   expect((await runRefresh(harness)).sort()).toEqual(
@@ -35,7 +36,7 @@ test("ten shows have every episode list fetched, and nothing else", async () => 
 });
 
 test("the least recently fetched show is requested first", async () => {
-  const harness = await startLibrary(buildEntries(3));
+  const harness = await startLibrary(buildOneEpisodeShows(3));
   for (const showId of [3, 1, 2]) {
     advanceHours(harness, 1);
     await harness.services.showUpdates.updateShow(showId, "interactive");
@@ -62,7 +63,7 @@ test("only the episodes that differ are written", async () => {
 });
 
 test("an episode with null airstamp and null number stops no show from updating", async () => {
-  const harness = await startLibrary(buildEntries(3));
+  const harness = await startLibrary(buildOneEpisodeShows(3));
   publishNewAirTimes(harness, 3);
   harness.server.entries
     .get(2)!
@@ -75,7 +76,7 @@ test("an episode with null airstamp and null number stops no show from updating"
 });
 
 test("lastRefreshAt moves only when no show failed", async () => {
-  const harness = await startLibrary(buildEntries(3));
+  const harness = await startLibrary(buildOneEpisodeShows(3));
   const { store } = harness.services.settings;
 
   failRequest(harness, getEpisodesPath(2), "serverError");
@@ -92,7 +93,7 @@ describe("the show record", () => {
     [7 * 24 - 1, "Show 1"],
     [7 * 24, "Renamed"],
   ])("after %i hours has the name %s", async (hourCount, expectedName) => {
-    const harness = await startLibrary(buildEntries(1));
+    const harness = await startLibrary(buildOneEpisodeShows(1));
     advanceHours(harness, hourCount);
 
     await publishAndRefresh(harness, buildEntry(1, "Renamed", [OLD_AIR_TIME]));
@@ -127,11 +128,10 @@ describe("the show record", () => {
 
 describe("a show that answers 404", () => {
   const entry = buildHarbourLights([TONIGHT, LAST_WEEK]);
-  const NO_FILTER = { text: "", onlyUnwatched: false };
 
   async function startWithUnlistedShow() {
     const harness = await startLibrary([entry]);
-    await markEpisode(harness, 102);
+    await markEpisodes(harness, 102);
     harness.server.entries.delete(1);
     await runRefresh(harness);
     return harness;
@@ -155,11 +155,10 @@ describe("a show that answers 404", () => {
 
   test("is flagged as unlisted until the catalogue has it again", async () => {
     const harness = await startWithUnlistedShow();
-    const listShows = () => harness.services.library.listShows(NO_FILTER, 1);
-    expect(await listShows()).toMatchObject([{ isUnlisted: true }]);
+    expect(await listShows(harness)).toMatchObject([{ isUnlisted: true }]);
 
     await publishAndRefresh(harness, entry);
 
-    expect(await listShows()).toMatchObject([{ isUnlisted: false }]);
+    expect(await listShows(harness)).toMatchObject([{ isUnlisted: false }]);
   });
 });

@@ -1,9 +1,9 @@
+import type { PickedFile } from "@/model";
 import {
   buildEpisode,
   buildShow,
   type TvmazeEpisode,
 } from "@/test/catalogue/builders";
-import type { PickedFile } from "@/model";
 import {
   addDaysToNow,
   buildEntries,
@@ -15,8 +15,8 @@ import {
   listShowIds,
   markEpisodes,
   NOW,
-  startWithStarredShows,
-} from "@/test/integration/library/library-helpers";
+  startLibrary,
+} from "@/test/integration/helpers";
 import type { Harness } from "@/test/support/harness";
 
 import {
@@ -31,7 +31,7 @@ let harness: Harness;
 let backup: PickedFile;
 
 beforeEach(async () => {
-  harness = await startWithStarredShows(buildEntries(2, [-9, -2]));
+  harness = await startLibrary(buildEntries(2, [-9, -2]));
   await markEpisodes(harness, 101);
   backup = await exportBackup(harness);
   harness.device.now = addDaysToNow(30);

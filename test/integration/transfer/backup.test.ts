@@ -10,8 +10,8 @@ import {
   listMarks,
   listShowIds,
   markEpisodes,
-  startWithStarredShows,
-} from "@/test/integration/library/library-helpers";
+  startLibrary,
+} from "@/test/integration/helpers";
 import { startHarness } from "@/test/support/start-harness";
 
 import VERSION_1_BACKUP from "./backup-version-1.json";
@@ -73,7 +73,7 @@ test("every setting and show preference reaches a new device", async () => {
       timeZone: "Europe/Berlin",
     },
   };
-  const oldDevice = await startWithStarredShows(buildEntries(1, [1]));
+  const oldDevice = await startLibrary(buildEntries(1, [1]));
   await oldDevice.services.settings.changePreferences(preferences);
   await oldDevice.services.stars.changeShowPreferences(1, showPreferences);
   const newDevice = await startHarness();
@@ -88,7 +88,7 @@ test("every setting and show preference reaches a new device", async () => {
 
 describe("the entitlement", () => {
   test("leaves no trace in a backup", async () => {
-    const harness = await startWithStarredShows(buildEntries(1));
+    const harness = await startLibrary(buildEntries(1));
     const freeBackup = await exportBackup(harness);
 
     await harness.services.subscription.purchaseSubscription();
@@ -201,7 +201,7 @@ test.each([
 ])(
   "restoring %s names the cause and changes nothing",
   async (_, text, cause) => {
-    const harness = await startWithStarredShows(buildEntries(1, [-2, -1]));
+    const harness = await startLibrary(buildEntries(1, [-2, -1]));
     await markEpisodes(harness, 102);
     const expected = await readLibrary(harness);
 

@@ -5,8 +5,8 @@ import {
   addDaysToNow,
   buildEntries,
   createShift,
-  startWithStarredShows,
-} from "@/test/integration/library/library-helpers";
+  startLibrary,
+} from "@/test/integration/helpers";
 import type { Harness } from "@/test/support/harness";
 
 function startWithEpisode(fields = {}, timeZone?: string) {
@@ -14,7 +14,7 @@ function startWithEpisode(fields = {}, timeZone?: string) {
     name: "Slack Water",
     ...fields,
   });
-  return startWithStarredShows(
+  return startLibrary(
     [{ show: buildShow(1, "Harbour Lights"), episodes: [episode] }],
     { timeZone },
   );
@@ -38,7 +38,7 @@ function parseSummaries(text: string) {
 }
 
 test("the calendar holds only the upcoming episodes", async () => {
-  const { device, services } = await startWithStarredShows([
+  const { device, services } = await startLibrary([
     buildEntry(1, "Harbour Lights", [addDaysToNow(-1), addDaysToNow(1), null]),
   ]);
 
@@ -55,16 +55,14 @@ test("the calendar holds only the upcoming episodes", async () => {
 });
 
 test("no file is shared when nothing is upcoming", async () => {
-  const { device, services } = await startWithStarredShows(
-    buildEntries(1, [-1]),
-  );
+  const { device, services } = await startLibrary(buildEntries(1, [-1]));
 
   expect(await services.exports.exportCalendar()).toBe(0);
   expect(device.sharedFiles).toEqual([]);
 });
 
 test("event ids are distinct, and stay the same when episodes are rescheduled", async () => {
-  const harness = await startWithStarredShows(buildEntries(2, [1, 8]));
+  const harness = await startLibrary(buildEntries(2, [1, 8]));
   const expectedIds = await exportLines(harness, /^UID:/);
   buildEntries(2, [3, 10]).forEach(harness.server.publishEntry);
   harness.device.now = addDaysToNow(2);

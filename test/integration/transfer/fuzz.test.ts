@@ -12,8 +12,8 @@ import {
   listMarks,
   markEpisodes,
   NOW,
-  startWithStarredShows,
-} from "@/test/integration/library/library-helpers";
+  startLibrary,
+} from "@/test/integration/helpers";
 import type { Harness } from "@/test/support/harness";
 import { CSV_EXPORTS, JSON_EXPORTS } from "@/test/unit/import/export-fixtures";
 
@@ -96,7 +96,7 @@ test.each([
 ])(
   "a file with %s is previewed or refused without a write",
   async (_, files) => {
-    const harness = await startWithStarredShows(buildEntries(1, [-2, 1]));
+    const harness = await startLibrary(buildEntries(1, [-2, 1]));
     const countChangedRows = () =>
       harness.sqlite.selectRows("SELECT total_changes() AS count")[0].count;
     const expectedCount = countChangedRows();
@@ -116,7 +116,7 @@ test.each([
 test.each(EXTREME_VALUES)(
   "an accepted backup that holds %j loses no mark and leaves the library restorable",
   async (value) => {
-    const harness = await startWithStarredShows(buildEntries(1, [-2, -1]));
+    const harness = await startLibrary(buildEntries(1, [-2, -1]));
     await markEpisodes(harness, 102);
     const initialBackup = await exportBackup(harness);
 

@@ -10,8 +10,8 @@ import {
   listToWatchIds,
   markEpisodes,
   NOW,
-  startWithStarredShows,
-} from "@/test/integration/library/library-helpers";
+  startLibrary,
+} from "@/test/integration/helpers";
 import { startHarness } from "@/test/support/start-harness";
 import { buildImportReport } from "@/utils";
 
@@ -43,9 +43,7 @@ test("two of three shows arrive with their marks, and the unlisted one is named"
 });
 
 test("existing marks keep their dates", async () => {
-  const harness = await startWithStarredShows(
-    buildEntries(1, [-900, -890, -880]),
-  );
+  const harness = await startLibrary(buildEntries(1, [-900, -890, -880]));
   await markEpisodes(harness, 102, 103);
 
   await importFile(
@@ -115,7 +113,7 @@ test("an import that adds no show does not prompt for notification permission", 
 
 describe("a show restored from a backup", () => {
   async function startWithRestoredShow() {
-    const harness = await startWithStarredShows(buildEntries(1, [-900]));
+    const harness = await startLibrary(buildEntries(1, [-900]));
     const backup = await exportBackup(harness);
     await harness.services.settings.deleteAllData();
     await importFile(harness, backup);
@@ -174,7 +172,7 @@ describe("episodes", () => {
     ["are marked when the user's own time has passed", 1, -2, [101]],
     ["are not marked before the user's own time", -1, 2, []],
   ])("%s", async (_, dayOffset, shiftDays, expectedIds) => {
-    const harness = await startWithStarredShows(buildEntries(1, [dayOffset]));
+    const harness = await startLibrary(buildEntries(1, [dayOffset]));
     await harness.services.stars.changeShowPreferences(1, {
       timeOverride: createShift(shiftDays),
     });

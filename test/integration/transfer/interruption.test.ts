@@ -6,7 +6,7 @@ import {
   listMarks,
   listShowIds,
   NOW,
-} from "@/test/integration/library/library-helpers";
+} from "@/test/integration/helpers";
 import type { Harness } from "@/test/support/harness";
 import { startHarness } from "@/test/support/start-harness";
 

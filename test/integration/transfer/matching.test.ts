@@ -1,9 +1,6 @@
 import { buildEntry } from "@/test/catalogue/builders";
 import { createJsonFile } from "@/test/fixtures/imports";
-import {
-  listMarkedIds,
-  listShowIds,
-} from "@/test/integration/library/library-helpers";
+import { listMarkedIds, listShowIds } from "@/test/integration/helpers";
 import type { Harness } from "@/test/support/harness";
 import { startHarness } from "@/test/support/start-harness";
 

@@ -2,11 +2,7 @@ import * as fc from "fast-check";
 
 import { ALERT_MODES, LEAD_MINUTES, type TimeOverride } from "@/model";
 import { buildEpisode, buildShow } from "@/test/catalogue/builders";
-import {
-  addDaysToNow,
-  markEpisodes,
-  NOW,
-} from "@/test/integration/library/library-helpers";
+import { addDaysToNow, markEpisodes, NOW } from "@/test/integration/helpers";
 import type { Harness } from "@/test/support/harness";
 import { startHarness } from "@/test/support/start-harness";
 import { hasAired } from "@/utils";

@@ -9,11 +9,7 @@ import {
   createTvTimeZip,
   type TvTimeShow,
 } from "@/test/fixtures/imports";
-import {
-  listMarks,
-  listShows,
-  ROW_LIMIT,
-} from "@/test/integration/library/library-helpers";
+import { listMarks, listShows, ROW_LIMIT } from "@/test/integration/helpers";
 import type { Harness } from "@/test/support/harness";
 
 export function createControl(
