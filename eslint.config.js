@@ -12,20 +12,27 @@ const LAYERS = [
   "constants",
   "model",
 ];
-const DEV_DIRECTORIES = ["dev", "test", "scripts"];
+// The entry point and the tooling, which no layer or adapter may import.
+const TOP_LEVEL_PATHS = ["index.ts", "dev", "test", "scripts"];
 
 const importZones = [
   ...LAYERS.map((layer, index) => ({
     target: layer,
-    from: [...LAYERS.slice(0, index), "adapters", ...DEV_DIRECTORIES],
+    from: [
+      ...LAYERS.slice(0, index),
+      "adapters",
+      "modules",
+      ...TOP_LEVEL_PATHS,
+    ],
   })),
   { target: ["app", "components"], from: ["services", "database"] },
   { target: "hooks", from: "database" },
   {
     target: "adapters",
-    from: [...LAYERS.slice(0, LAYERS.indexOf("utils")), ...DEV_DIRECTORIES],
+    from: [...LAYERS.slice(0, LAYERS.indexOf("utils")), ...TOP_LEVEL_PATHS],
   },
-  { target: ["index.ts", "modules", "scripts"], from: ["dev", "test"] },
+  { target: "modules", from: [...LAYERS, "adapters", ...TOP_LEVEL_PATHS] },
+  { target: ["index.ts", "scripts"], from: ["dev", "test"] },
 ];
 
 const hermesRestrictions = [
@@ -33,6 +40,11 @@ const hermesRestrictions = [
     selector:
       "MemberExpression[property.name=/^(toSorted|groupBy|fromAsync)$/]",
     message: "Hermes does not implement this method.",
+  },
+  {
+    selector:
+      "MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat|getCanonicalLocales)$/]",
+    message: "Hermes does not implement this member of Intl.",
   },
   {
     selector:
@@ -47,7 +59,7 @@ const hermesRestrictions = [
   },
   {
     selector:
-      "CallExpression[callee.name='dayjs'], CallExpression[callee.property.name=/^((get|set)(FullYear|Month|Date|Day|Hours|Minutes)|getTimezoneOffset|toLocale(Date|Time)String)$/]",
+      "CallExpression[callee.name='dayjs'], CallExpression[callee.property.name=/^((get|set)(FullYear|Month|Date|Day|Hours|Minutes)|getTimezoneOffset|to(Locale)?(Date|Time)String|local)$/], NewExpression[callee.name='Date'][arguments.length>1]",
     message:
       "Hermes caches the local zone. Pass the zone to utils/time/time-zone.util.ts.",
   },
@@ -71,7 +83,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: [`{${LAYERS},adapters,dev}/**/*.{ts,tsx}`, "index.ts"],
+    files: [`{${LAYERS},adapters,modules,dev}/**/*.{ts,tsx}`, "index.ts"],
     rules: { "no-restricted-syntax": ["error", ...hermesRestrictions] },
   },
   {
@@ -82,7 +94,7 @@ module.exports = defineConfig([
         {
           patterns: [
             {
-              regex: "^(react|expo)($|[-/])",
+              regex: "^@?(react|expo)($|[-/])|^@tanstack/react-|^zustand$",
               message:
                 "This layer also runs in the background task and in Node.",
             },
