@@ -24,7 +24,7 @@ async function resolvePermission({
   status,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): Promise<AlertPermission> {
-  // Android reports "denied" before it has ever asked, so `status` cannot decide.
+  // Android reports "denied" before it has ever prompted, so `status` cannot decide.
   if (!granted) return canAskAgain ? "undetermined" : "denied";
   // On Android, `granted` stays true when the app's notifications or its channel are switched off.
   const isBlocked = status === "denied" || (await isChannelBlocked());

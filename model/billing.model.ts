@@ -11,7 +11,7 @@ export type StoreEntitlement = {
 export const entitlementSchema = z.object({
   isUnlimited: z.boolean().default(false),
   expiresAt: z.number().nullable().default(null),
-  /** Null until the store has answered once. */
+  /** Null until the store has responded once. */
   checkedAt: z.number().nullable().default(null),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;

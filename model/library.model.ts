@@ -104,5 +104,5 @@ export type ShowView = ViewedShow & {
 
 export type EpisodeView = ViewedShow & { episode: EpisodeDetail };
 
-/** `episodes` is null while the season is folded. */
+/** `episodes` is null while the season is collapsed. */
 export type SeasonView = SeasonSummary & { episodes: EpisodeItem[] | null };

@@ -48,7 +48,7 @@ export type ShowFetchState = {
   lastCheckedAt: Timestamp | null;
   /** When the `CatalogueShow` fields were last fetched. */
   recordFetchedAt: Timestamp | null;
-  /** Since when the catalogue has answered 404; null while it lists the show. */
+  /** Since when the catalogue has returned 404; null while it lists the show. */
   unlistedAt: Timestamp | null;
 };
 

@@ -11,7 +11,7 @@ import type { ShortcutService } from "./shortcut.service";
 type ClockReading = Pick<TimeContext, "now" | "timeZone">;
 type ChangeListener = () => Promise<void>;
 
-/** The one step that follows every write, so that no feature has to remember it. */
+/** The one step that follows every write, so that no caller has to repeat it. */
 export type ChangeService = {
   /** The current minute and zone, as of the last published change. */
   clockStore: StoreApi<ClockReading>;

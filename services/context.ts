@@ -10,7 +10,7 @@ import {
 
 import { loadPersistedStore, type PersistedStore } from "./persisted-store";
 
-/** What every service is built on. */
+/** The dependencies that all services share. */
 export type ServiceContext = Adapters & {
   database: Database;
   settings: PersistedStore<Settings>;

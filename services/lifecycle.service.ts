@@ -9,7 +9,7 @@ import type { ServiceContext } from "./context";
 import type { RefreshService } from "./refresh/refresh.service";
 import type { SubscriptionService } from "./subscription.service";
 
-/** What the app does by itself. No method rejects. */
+/** Handlers for operating system events. No method rejects. */
 export type LifecycleService = {
   connectionStore: StoreApi<{ isOnline: boolean }>;
   handleLaunch(): Promise<void>;
@@ -35,7 +35,7 @@ export function createLifecycleService(
     context;
 
   /** Plans before it fetches, because the system may end the process at any time. */
-  async function replanThenRefresh(shouldRefresh: boolean): Promise<void> {
+  async function synchronizeApp(shouldRefresh: boolean): Promise<void> {
     alerts.requestRearm();
     await changes.publishChange();
     if (shouldRefresh) await refresh.refreshLibrary();
@@ -45,7 +45,7 @@ export function createLifecycleService(
     connectionStore,
     async handleLaunch() {
       await Promise.all([
-        replanThenRefresh(true),
+        synchronizeApp(true),
         subscription.recheckEntitlement(),
       ]);
     },
@@ -55,12 +55,12 @@ export function createLifecycleService(
         clock.getNow(),
       );
       await Promise.allSettled([
-        replanThenRefresh(shouldRefresh),
+        synchronizeApp(shouldRefresh),
         subscription.recheckEntitlement(),
         context.checkIsOnline(),
       ]);
     },
-    runBackgroundRefresh: () => replanThenRefresh(true),
+    runBackgroundRefresh: () => synchronizeApp(true),
     watchConnection: () =>
       connectivity.subscribeToChanges((isOnline) => {
         const hasReconnected = isOnline && !connectionStore.getState().isOnline;

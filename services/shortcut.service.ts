@@ -7,7 +7,7 @@ import type { ServiceContext } from "./context";
 
 export type ShortcutService = { synchronizeShortcuts(): Promise<void> };
 
-/** One episode per show; spare slots take later episodes. */
+/** One episode per show; remaining slots take later episodes. */
 async function selectShortcutEpisodes(
   sql: SqlConnection,
   scope: LibraryScope,

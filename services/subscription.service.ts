@@ -35,7 +35,7 @@ export async function createSubscriptionService({
     entitlementSchema,
   );
 
-  // A write can fail after a later answer has arrived, which must then win.
+  // A write can fail after a later response has arrived, which takes precedence.
   let latestEntitlement = entitlementStore.getState();
 
   async function saveEntitlement({
@@ -43,7 +43,7 @@ export async function createSubscriptionService({
     expiresAt,
   }: StoreEntitlement): Promise<void> {
     latestEntitlement = { isUnlimited, expiresAt, checkedAt: clock.getNow() };
-    // The store's answer holds for this launch even if it cannot be cached.
+    // The store's response applies to this launch even if it cannot be cached.
     await entitlementStore
       .saveChanges(latestEntitlement)
       .catch(() => entitlementStore.setState(latestEntitlement));

@@ -6,7 +6,7 @@ import { MAX_CONCURRENT_REQUESTS } from "@/constants/limits";
 import { isCatalogueError, type RequestPriority } from "@/model";
 
 const MAX_CALLS_PER_WINDOW = 20;
-/** Background work leaves this much room, so that a search never waits for it. */
+/** Capacity that background requests cannot use, so that a search never waits for them. */
 const RESERVED_SLOTS = 1;
 const RESERVED_CALLS = 3;
 

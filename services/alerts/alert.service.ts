@@ -16,7 +16,7 @@ export type AlertService = {
   synchronizeAlerts(): Promise<void>;
   /** Makes the next synchronization repeat every alert: a force-stop clears Android's alarms. */
   requestRearm(): void;
-  /** Prompts if notifications are on and the system can still ask. */
+  /** Prompts if notifications are on and the permission is undetermined. */
   ensurePermission(): Promise<AlertPermission>;
   /** Resolves to false when the permission is missing. */
   sendTrialAlert(): Promise<boolean>;
@@ -32,7 +32,7 @@ export function createAlertService(context: ServiceContext): AlertService {
   }));
   let isRearmRequested = false;
 
-  async function planAndApply(shouldRearm: boolean): Promise<void> {
+  async function replanAlerts(shouldRearm: boolean): Promise<void> {
     const permission = await alertScheduler.getPermission();
     statusStore.setState({ permission });
     const { pending, planned } = await database.runTransaction(async (sql) => {
@@ -59,7 +59,7 @@ export function createAlertService(context: ServiceContext): AlertService {
     const shouldRearm = isRearmRequested;
     isRearmRequested = false;
     try {
-      await planAndApply(shouldRearm);
+      await replanAlerts(shouldRearm);
     } catch {
       isRearmRequested ||= shouldRearm;
       statusStore.setState({ hasFailed: true });

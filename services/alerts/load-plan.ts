@@ -62,7 +62,7 @@ async function planFromNearestEpisodes(
   options: PlanOptions,
 ): Promise<PlannedAlert[]> {
   const firedAlerts = await listFiredAlerts(sql);
-  // An episode that has aired can still have a held alert. Around a clock
+  // An episode that has aired can still have a deferred alert. Around a clock
   // change, that is so even when `now` is outside quiet hours.
   const scope = {
     now: options.now - MAX_DEFERRAL_MS,
@@ -93,7 +93,7 @@ export async function loadPlan(
     hidesSpecials: options.preferences.hidesSpecials,
   });
   const alerts = await planFromNearestEpisodes(sql, notices, options);
-  // A notice waits only for a free slot. Any other would be old news when it was sent.
+  // A notice waits only for a free slot. Any other would be stale by the time it was sent.
   const keptNotices =
     alerts.length < MAX_PENDING_ALERTS
       ? alerts.filter(({ kind }) => kind === "newDate")

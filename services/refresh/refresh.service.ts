@@ -20,12 +20,12 @@ import type { ChangeService } from "../change.service";
 import type { ServiceContext } from "../context";
 import type { ShowUpdateService } from "./show-update.service";
 
-/** Up to this many shows, fetching them all costs little more than asking what changed. */
+/** Up to this many shows, fetching them all costs little more than `fetchUpdates`. */
 const SMALL_LIBRARY_SIZE = 10;
-/** After this many shows in a row cannot reach the catalogue, the rest would not either. */
+/** This many consecutive network errors, timeouts or 429s end the refresh. */
 const MAX_CONSECUTIVE_OUTAGES = 10;
 
-/** "all" fetches every show; "changed" may first ask the catalogue what changed. */
+/** "all" fetches every show; "changed" may skip those that `fetchUpdates` omits. */
 type RefreshMode = "all" | "changed";
 
 type RefreshRun = {
@@ -84,7 +84,7 @@ export function createRefreshService(
     let successCount = 0;
     let outageCount = 0;
 
-    async function updateOneShow(showId: number): Promise<void> {
+    async function tryUpdateShow(showId: number): Promise<void> {
       if (run.isCancelled || outageCount >= MAX_CONSECUTIVE_OUTAGES) return;
       try {
         await showUpdates.updateShow(showId, "background");
@@ -105,7 +105,7 @@ export function createRefreshService(
       shows.map(
         ({ id }) =>
           () =>
-            updateOneShow(id),
+            tryUpdateShow(id),
       ),
     );
     return successCount === shows.length;

@@ -9,7 +9,7 @@ import { countMarks, insertMarks } from "@/database/watch-mark.table";
 import type { CatalogueEpisode, Show, SqlConnection, Timestamp } from "@/model";
 import { transferMarks } from "@/utils";
 
-/** Replaces a show's stored episodes with a wholly valid catalogue answer. */
+/** Replaces a show's stored episodes with a fully validated catalogue response. */
 export async function saveEpisodes(
   sql: SqlConnection,
   show: Show,
@@ -17,8 +17,8 @@ export async function saveEpisodes(
   now: Timestamp,
   requestedAt = now,
 ): Promise<void> {
-  // An empty answer is more likely a catalogue fault than the end of a watched show.
-  // It does not count as a fetch, so that the next refresh asks again.
+  // An empty list is more likely a catalogue fault than the end of a watched show.
+  // It does not count as a fetch, so that the next refresh requests it again.
   if (episodes.length === 0 && (await countMarks(sql, show.id)) > 0) return;
 
   await recordShowFetched(sql, show.id, requestedAt);

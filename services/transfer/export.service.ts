@@ -25,7 +25,7 @@ export function createExportService({
 }: ServiceContext): ExportService {
   return {
     async exportBackup() {
-      // One task, so that no write lands between two shows.
+      // One task, so that no write runs between two shows.
       const serializedShows = await database.runQuery(async (sql) => {
         const lines: string[] = [];
         for (const show of await listShows(sql)) {

@@ -67,7 +67,7 @@ export function createImportService(
   const { catalogue, clock, database, files } = context;
   const matchShows = createShowMatcher(catalogue);
 
-  /** Each show arrives whole or not at all. */
+  /** One transaction, so that no show is stored partially. */
   async function mergeBatch(
     batch: MatchedEntry[],
     appliesPreferences: boolean,

@@ -283,7 +283,7 @@ describe("local billing", () => {
     await expectBillingError(billing.getEntitlement(), "unreachable");
   });
 
-  test("answers after slowDelayMs in mode slow", async () => {
+  test("responds after slowDelayMs in mode slow", async () => {
     jest.useFakeTimers();
     const billing = createLocalBilling(createMemoryStorage(), clock, 500);
     billing.modeStore.setState({ mode: "slow" });

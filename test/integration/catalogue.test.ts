@@ -78,7 +78,7 @@ describe("transport", () => {
     expect(server.lastUserAgent).toBe(userAgent);
   });
 
-  test("an unanswered request times out", async () => {
+  test("a request with no response times out", async () => {
     const { catalogue, server } = await startClient({
       timing: { timeoutMs: 20 },
     });
@@ -121,10 +121,10 @@ describe("scheduling with the release timing", () => {
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
-  const answerAtOnce = async () => [];
-  const answerIn1Second = () =>
+  const respondImmediately = async () => [];
+  const respondAfter1Second = () =>
     new Promise((resolve) => setTimeout(resolve, 1000, []));
-  const answer429 = () =>
+  const respondWith429 = () =>
     Promise.reject(new CatalogueError("rateLimited", "Status 429"));
 
   /** `sendRequests` returns an array that collects the time of each attempt, in milliseconds. */
@@ -135,12 +135,12 @@ describe("scheduling with the release timing", () => {
     return function sendRequests(
       count: number,
       priority: RequestPriority,
-      answer: () => Promise<unknown>,
+      respond: () => Promise<unknown>,
     ) {
       const times: number[] = [];
       const send = () => {
         times.push(Date.now() - startedAt);
-        return answer();
+        return respond();
       };
       for (let index = 0; index < count; index++)
         scheduleRequest({
@@ -154,15 +154,15 @@ describe("scheduling with the release timing", () => {
   }
 
   test("a 429 is retried after 2, 4 and 8 seconds, then no more", async () => {
-    const times = createSender()(1, "background", answer429);
+    const times = createSender()(1, "background", respondWith429);
 
     await jest.advanceTimersByTimeAsync(60_000);
 
     expect(times).toEqual([0, 2000, 6000, 14_000]);
   });
 
-  test("at most 4 requests run at once", async () => {
-    const times = createSender()(6, "interactive", answerIn1Second);
+  test("at most 4 requests run concurrently", async () => {
+    const times = createSender()(6, "interactive", respondAfter1Second);
 
     await jest.advanceTimersByTimeAsync(5000);
 
@@ -171,8 +171,8 @@ describe("scheduling with the release timing", () => {
 
   test("a waiting retry keeps its slot", async () => {
     const sendRequests = createSender();
-    sendRequests(4, "interactive", answer429);
-    const times = sendRequests(1, "interactive", answerAtOnce);
+    sendRequests(4, "interactive", respondWith429);
+    const times = sendRequests(1, "interactive", respondImmediately);
 
     await jest.advanceTimersByTimeAsync(60_000);
 
@@ -182,11 +182,11 @@ describe("scheduling with the release timing", () => {
   test("no 10 seconds hold more than 20 calls, retries included", async () => {
     const sendRequests = createSender();
     const batches = [
-      sendRequests(2, "background", answer429),
-      sendRequests(50, "background", answerAtOnce),
+      sendRequests(2, "background", respondWith429),
+      sendRequests(50, "background", respondImmediately),
     ];
     await jest.advanceTimersByTimeAsync(9000);
-    batches.push(sendRequests(30, "interactive", answerAtOnce));
+    batches.push(sendRequests(30, "interactive", respondImmediately));
 
     await jest.advanceTimersByTimeAsync(120_000);
 
@@ -198,26 +198,26 @@ describe("scheduling with the release timing", () => {
 
   test("setting the clock back does not prolong the rate window", async () => {
     const sendRequests = createSender();
-    sendRequests(20, "interactive", answerAtOnce);
+    sendRequests(20, "interactive", respondImmediately);
     await jest.advanceTimersByTimeAsync(11_000);
 
     jest.setSystemTime(Date.now() - DAY_MS);
-    const times = sendRequests(1, "interactive", answerAtOnce);
+    const times = sendRequests(1, "interactive", respondImmediately);
     await jest.advanceTimersByTimeAsync(0);
 
     expect(times).toHaveLength(1);
   });
 
   test.each([
-    ["has used its calls", answerAtOnce],
-    ["is waiting for answers", answerIn1Second],
-    ["is waiting to retry", answer429],
-  ])("a search is sent at once while a refresh %s", async (_, answer) => {
+    ["has used its calls", respondImmediately],
+    ["is waiting for responses", respondAfter1Second],
+    ["is waiting to retry", respondWith429],
+  ])("a search is sent immediately while a refresh %s", async (_, respond) => {
     const sendRequests = createSender();
-    sendRequests(100, "background", answer);
+    sendRequests(100, "background", respond);
     await jest.advanceTimersByTimeAsync(500);
 
-    const times = sendRequests(1, "interactive", answerAtOnce);
+    const times = sendRequests(1, "interactive", respondImmediately);
     await jest.advanceTimersByTimeAsync(20_000);
 
     expect(times).toEqual([500]);

@@ -33,7 +33,7 @@ async function runLauncherChoice(overrides: Partial<CatalogueRequest> = {}) {
   return choice;
 }
 
-test("uses the live catalogue when it answers", async () => {
+test("uses the live catalogue when it responds", async () => {
   expect(await runLauncherChoice()).toMatchObject({
     kind: "live",
     url: liveServer.url,

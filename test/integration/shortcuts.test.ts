@@ -37,7 +37,7 @@ test("the next three shows are listed once each, and open their episodes", async
   ]);
 });
 
-test("spare slots take later episodes", async () => {
+test("remaining slots take later episodes", async () => {
   const harness = await startLibrary([
     buildHarbourLights(listNightlyAirTimes(5)),
     buildEntry(2, "Night Desk", [NEXT_WEEK]),

@@ -47,7 +47,7 @@ function getExpectedShow(show: TvmazeShow) {
   };
 }
 
-/** A client of a server that answers the request `servedName` with the recording `name`. */
+/** A client of a server that responds to the request `servedName` with the recording `name`. */
 async function startClient(name: string, servedName: string) {
   const { adapters } = await startHarness({
     responses: new Map([[servedName, responses.get(name)]]),

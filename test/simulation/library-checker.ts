@@ -5,7 +5,7 @@ import type { Reporter } from "./report";
 
 /** Follows the episode lists that the app receives, and checks its marks against them. */
 export function createLibraryChecker(state: KnownState, reporter: Reporter) {
-  /** Marks of episodes removed for good. The app may match one to a lookalike. */
+  /** Marks of episodes removed permanently. The app may move one to a similar episode. */
   let orphanedMarkCount = 0;
 
   /** Uses the editor's `originalId`, which the app's client discards. */
@@ -13,15 +13,15 @@ export function createLibraryChecker(state: KnownState, reporter: Reporter) {
     for (const { id, airdate } of show.episodes) {
       const isKept = episodes.some((episode) => episode.id === id);
       if (isKept || !state.markedIds.delete(id)) continue;
-      const twin = episodes.find(
+      const replacement = episodes.find(
         (episode) =>
           episode.originalId === id &&
           episode.airdate === airdate &&
           Date.parse(episode.airstamp) <= now,
       );
-      if (twin) state.markedIds.add(twin.id);
+      if (replacement) state.markedIds.add(replacement.id);
       else orphanedMarkCount += 1;
-      reporter.countEvent(twin ? "transferMark" : "orphanMark");
+      reporter.countEvent(replacement ? "transferMark" : "orphanMark");
     }
   }
 

@@ -1,4 +1,4 @@
-// The alerts that the user is owed, computed without the app's rules.
+// The expected alerts, computed without the app's rules.
 
 import type { AlertMode, Preferences, TimeOverride } from "@/model";
 import type { TvmazeEpisode } from "@/test/catalogue/builders";

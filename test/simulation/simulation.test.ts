@@ -45,7 +45,7 @@ test("the checks report each rule that defective adapters break", async () => {
   const { violations } = await runSimulation({
     ...SLICE,
     dayCount: 5,
-    injectDefect: injectDefects,
+    injectDefects,
   });
 
   expect(new Set(violations.map(({ kind }) => kind))).toEqual(

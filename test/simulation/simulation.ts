@@ -32,7 +32,7 @@ type SimulationOptions = {
   startDate: string;
   dayCount: number;
   /** Wraps the harness's adapters, to show that the checks notice a broken rule. */
-  injectDefect?: (harness: Harness) => void;
+  injectDefects?: (harness: Harness) => void;
 };
 
 async function simulateDays(
@@ -153,7 +153,7 @@ export async function runSimulation(
     timeZone: options.homeZone,
   });
   try {
-    options.injectDefect?.(harness);
+    options.injectDefects?.(harness);
     return await simulateDays(harness, options);
   } finally {
     await harness.close();

@@ -43,7 +43,7 @@ export function describeAlertState(
       ? "It will be scheduled nearer the day"
       : undefined;
   if (allDayDate) {
-    // The clock time would give away the placeholder, which reads as an air time.
+    // The clock time would expose the placeholder, which reads as an air time.
     const day = formatInlineDate(fireDate, context);
     return {
       title: day === "today" ? "Alert today" : `Alert on ${day}`,

@@ -38,7 +38,7 @@ export function deferPastQuietHours(
   timeZone: string,
 ): Timestamp {
   let fireAt = instant;
-  // Repeats only when a clock change skips `quietEnd` and lands after `quietStart`.
+  // Repeats only when a clock change skips `quietEnd` and the result is after `quietStart`.
   while (isQuietTime(getLocalTime(fireAt, timeZone), quietHours)) {
     fireAt = getNextQuietEnd(fireAt, quietHours.quietEnd, timeZone);
   }

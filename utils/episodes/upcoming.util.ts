@@ -10,7 +10,7 @@ export function groupByListedDay(
   const groups = groupItems(episodes, (episode) =>
     getListedDate(episode, context),
   );
-  // An all-day episode's date can be out of step with the order of air times.
+  // Ordering by `allDayDate` can differ from ordering by `airsAt`.
   return [...groups]
     .sort(([left], [right]) => (left < right ? -1 : 1))
     .map(([date, items]) => ({

@@ -43,7 +43,7 @@ function computeZoneOffset(instant: Timestamp, timeZone: string): number {
   );
 }
 
-/** Cached, because Intl is slow and every plan and row asks about the same few instants. */
+/** Cached, because Intl is slow and every plan and row converts the same few instants. */
 function getZoneOffset(instant: Timestamp, timeZone: string): number {
   const key = `${timeZone} ${instant}`;
   const offset = offsetCache.get(key) ?? computeZoneOffset(instant, timeZone);

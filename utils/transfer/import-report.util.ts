@@ -2,14 +2,14 @@ import type { ImportEntryResult, ImportSkipReason } from "@/model";
 
 import { sumItems } from "../common/collection.util";
 
-/** A show of the file, with the number of its watched episodes that did not come in. */
+/** A show of the file, with the number of its watched episodes that were not imported. */
 type OmittedEntry = { id: number; label: string; episodeCount: number };
 
 type ImportReport = {
   addedShowCount: number;
   addedMarkCount: number;
   omittedEpisodeCount: number;
-  /** Whether running the import again could bring in more. */
+  /** Whether running the import again could add more. */
   isIncomplete: boolean;
   omissions: { title: string; items: OmittedEntry[] }[];
 };

@@ -2,7 +2,7 @@ import type { ImportEntry } from "@/model";
 
 /**
  * Keeps the matched entries that fit, in order. A show that is already starred,
- * or that an earlier entry brings, takes none of the `freeSlotCount` slots.
+ * or that an earlier entry adds, takes none of the `freeSlotCount` slots.
  */
 export function fitEntriesToLimit(
   entries: ImportEntry[],

@@ -59,7 +59,7 @@ test("replacing every alert never holds more than 50", async () => {
 });
 
 test.each([60, 350])(
-  "a drop of %i episodes leaves room for another show",
+  "a drop of %i episodes leaves a slot for another show",
   async (episodeCount) => {
     const harness = await startLibrary([
       buildHarbourLights(Array(episodeCount).fill(TONIGHT)),

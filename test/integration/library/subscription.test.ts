@@ -112,17 +112,17 @@ describe("a purchase", () => {
     expect(isUnlimited(harness)).toBe(true);
   });
 
-  test("is not undone by the late answer to an earlier recheck", async () => {
+  test("is not undone by the late response to an earlier recheck", async () => {
     const harness = await startHarness();
     const { subscription } = harness.services;
-    const answer = createDeferred<StoreEntitlement>();
+    const response = createDeferred<StoreEntitlement>();
     jest
       .spyOn(harness.billing, "getEntitlement")
-      .mockReturnValueOnce(answer.promise);
+      .mockReturnValueOnce(response.promise);
     const recheck = subscription.recheckEntitlement();
     await subscription.purchaseSubscription();
 
-    answer.resolve(FREE);
+    response.resolve(FREE);
     await recheck;
 
     expect(isUnlimited(harness)).toBe(true);

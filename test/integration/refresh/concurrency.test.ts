@@ -48,7 +48,7 @@ test("each show is saved as it arrives, without waiting for a slow one", async (
   expect(await firstSavedIds).toEqual([2]);
 });
 
-test("a mark made while the show's answer is on its way survives, also a restart", async () => {
+test("a mark made during the show's request survives the update and a restart", async () => {
   const harness = await startLibrary([buildHarbourLights([LAST_WEEK])]);
   runDuringRequest(harness, getEpisodesPath(1), () =>
     markEpisodes(harness, 101),
@@ -64,7 +64,7 @@ test("a mark made while the show's answer is on its way survives, also a restart
   expect(detail?.episode).toMatchObject({ title: "Retitled", isWatched: true });
 });
 
-test("a slow answer does not overwrite a newer one and its marks", async () => {
+test("a slow response does not overwrite a newer one and its marks", async () => {
   const harness = await startLibrary();
   runDuringRequest(harness, getEpisodesPath(1), async () => {
     advanceHours(harness, 1);

@@ -79,7 +79,7 @@ function injectFault(
 ) {
   failRequest(harness, REQUEST_PATHS[method], fault);
   if (fault !== "timeout") return;
-  // Only the unanswered request gets a short timeout, so that no other can exceed it.
+  // Only the request with no response gets a short timeout, so that no other can exceed it.
   const shortTimeoutCatalogue = createTvmazeCatalogue({
     baseUrl: harness.server.url,
     timing: { ...DEFAULT_TIMING, timeoutMs: 20, rateWindowMs: 1 },
@@ -101,7 +101,7 @@ async function expectRepairByNextRefresh(harness: Harness) {
 
 describe.each(Object.keys(FAULTS) as Fault[])("the fault %s", (fault) => {
   test.each(["fetchEpisodes", "fetchShow"] as const)(
-    "in %s leaves that show wholly old and the other wholly new",
+    "in %s leaves that show unchanged and the other fully updated",
     async (method) => {
       const harness = await startOutdatedLibrary();
       injectFault(harness, method, fault);

@@ -27,7 +27,7 @@ function startElevenShows() {
   return startLibrary(buildOneEpisodeShows(11));
 }
 
-test("eleven shows ask what changed, then fetch only that", async () => {
+test("eleven shows request the update list, then only the changed shows", async () => {
   const harness = await startElevenShows();
   advanceHours(harness, 7);
   publishNewAirTimes(harness, 1);
@@ -36,7 +36,7 @@ test("eleven shows ask what changed, then fetch only that", async () => {
   expect(listUpdatedShowIds(harness)).toEqual([1]);
 });
 
-test("Refresh data now fetches every list without asking", async () => {
+test("Refresh data now fetches every list without the update list", async () => {
   const requests = await runRefresh(await startElevenShows(), "all");
 
   expect(requests).toEqual(
@@ -64,13 +64,18 @@ test.each([
   [7 * 24 - 2, "week"],
   [7 * 24 - 1, "month"],
   [28 * 24 - 1, "month"],
-])("a last check %i hours ago asks for the %s", async (hourCount, window) => {
-  const harness = await startElevenShows();
+])(
+  "a last check %i hours ago requests the %s window",
+  async (hourCount, window) => {
+    const harness = await startElevenShows();
 
-  advanceHours(harness, hourCount);
+    advanceHours(harness, hourCount);
 
-  expect(await runRefresh(harness)).toEqual([`/updates/shows?since=${window}`]);
-});
+    expect(await runRefresh(harness)).toEqual([
+      `/updates/shows?since=${window}`,
+    ]);
+  },
+);
 
 test("a show found unchanged counts as checked", async () => {
   const harness = await startElevenShows();
@@ -167,7 +172,7 @@ test("a show not fetched for 28 days is fetched, and does not widen the window",
   ]);
 });
 
-test("60 shows are current after two refreshes of 40 answers each", async () => {
+test("60 shows are current after two refreshes of 40 responses each", async () => {
   const harness = await startLibrary(buildOneEpisodeShows(60));
   const { server } = harness;
   publishNewAirTimes(harness, 60);

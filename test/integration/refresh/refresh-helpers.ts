@@ -53,7 +53,7 @@ export function clearFaults({ server }: Harness) {
   server.interceptRequest = () => undefined;
 }
 
-/** Runs `action` once, after the answer to `path` is composed and before it is sent. */
+/** Runs `action` once, after the response to `path` is composed and before it is sent. */
 export function runDuringRequest(
   harness: Harness,
   path: string,

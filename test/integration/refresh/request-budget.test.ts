@@ -20,7 +20,7 @@ const SERVER_WINDOW_MS = 10_000 * TIME_SCALE;
 async function startRateLimitedLibrary() {
   const entries = buildOneEpisodeShows(200);
   const harness = await startHarness({ entries });
-  // Spares the setup a re-plan for each star.
+  // Avoids a re-plan for each star.
   await changeSettings(harness, { notificationsOn: false });
   await harness.starShows(...entries.map(({ show }) => show.id));
   advanceHours(harness, 8 * 24);

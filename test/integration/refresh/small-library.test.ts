@@ -126,7 +126,7 @@ describe("the show record", () => {
   });
 });
 
-describe("a show that answers 404", () => {
+describe("a show that returns 404", () => {
   const entry = buildHarbourLights([TONIGHT, LAST_WEEK]);
 
   async function startWithUnlistedShow() {

@@ -45,7 +45,7 @@ async function replaceEpisodes(showId: number, episodes: TvmazeEpisode[]) {
   await harness.services.refresh.refreshLibrary();
 }
 
-async function starAgain(showId: number) {
+async function restarShow(showId: number) {
   await harness.services.stars.unstarShow(showId);
   await harness.starShows(showId);
 }
@@ -67,7 +67,7 @@ test("restoring keeps the shows, episodes and marks added since the backup", asy
 });
 
 test("restoring adds a missing mark with its date, and counts it once", async () => {
-  await starAgain(1);
+  await restarShow(1);
 
   const [firstResult] = await importFile(harness, backup);
   const [secondResult] = await importFile(harness, backup);
@@ -82,7 +82,7 @@ test.each([
   ["the library's", addDaysToNow(-30), addDaysToNow(-30)],
 ])("%s star time wins when it is earlier", async (_, starredAt, expected) => {
   harness.device.now = starredAt;
-  await starAgain(1);
+  await restarShow(1);
 
   await importFile(harness, backup, { appliesPreferences: false });
 
@@ -140,7 +140,7 @@ describe("after the catalogue has changed", () => {
   ];
 
   test("a mark reaches its re-created episode, and no duplicate appears", async () => {
-    await starAgain(1);
+    await restarShow(1);
     await replaceEpisodes(1, recreatedEpisodes);
 
     await importFile(harness, backup);

@@ -76,7 +76,7 @@ function replaceOneValue(
 }
 
 /** Resolves to null when the file is refused with a message for the user. */
-function preparePlanOrRefuse(harness: Harness, file: PickedFile) {
+function tryPreparePlan(harness: Harness, file: PickedFile) {
   return preparePlan(harness, file).catch((error: unknown) => {
     if (error instanceof ImportError) return null;
     throw error;
@@ -103,7 +103,7 @@ test.each([
     const setItem = jest.spyOn(harness.storage, "setItem");
 
     const property = fc.asyncProperty(files, async (file) => {
-      await preparePlanOrRefuse(harness, file);
+      await tryPreparePlan(harness, file);
 
       expect(countChangedRows()).toBe(expectedCount);
       expect(setItem).not.toHaveBeenCalled();
@@ -121,7 +121,7 @@ test.each(EXTREME_VALUES)(
     const initialBackup = await exportBackup(harness);
 
     for (const document of listReplacements(VERSION_1_BACKUP, value)) {
-      const plan = await preparePlanOrRefuse(
+      const plan = await tryPreparePlan(
         harness,
         createJsonFile("backup.json", document),
       );

@@ -254,7 +254,7 @@ describe("with one free slot and show 3 starred", () => {
     expect(await listShowIds(harness)).toEqual([2, 3]);
   });
 
-  test("upgrading and running again brings the rest", async () => {
+  test("upgrading and running again imports the rest", async () => {
     const { harness, plan } = await prepareOverLimit();
     await runPlan(harness, plan);
     await harness.services.subscription.purchaseSubscription();
