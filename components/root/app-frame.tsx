@@ -11,10 +11,12 @@ import {
 import { ToastHost } from "@/components/ui/toast-host";
 import { DARK_PALETTE, LIGHT_PALETTE } from "@/constants/palette";
 import { PaletteContext } from "@/hooks/use-palette";
+import { useSpaceKey } from "@/hooks/use-space-key";
 
 /** The theme, insets, gestures and toasts: all that works without the database. */
 export function AppFrame({ children }: PropsWithChildren): ReactElement {
   const palette = useColorScheme() === "dark" ? DARK_PALETTE : LIGHT_PALETTE;
+  useSpaceKey();
 
   useEffect(() => {
     void setBackgroundColorAsync(palette.backdrop);

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SPACING } from "@/constants/layout";
+import { RADIUS, SPACING } from "@/constants/layout";
 import { useIsCompactLayout } from "@/hooks/use-is-compact-layout";
 
 import { Touchable, type TouchableProps } from "./touchable";
@@ -82,6 +82,9 @@ const styles = StyleSheet.create({
     paddingBlock: 10,
     paddingLeft: SPACING.medium,
     paddingRight: SPACING.tiny,
+    // The cell clips its overflow, so the keyboard focus ring is drawn inside.
+    outlineOffset: -3,
+    borderRadius: RADIUS.list,
   },
   content: { flex: 1, gap: 3 },
 });

@@ -45,7 +45,7 @@ function findLayoutFaults() {
   );
 }
 
-async function activateByKeyboard(target: Locator) {
+async function activateByKeyboard(target: Locator, key = "Enter") {
   const { keyboard } = target.page();
   await target.waitFor();
   for (let pressCount = 0; pressCount < 60; pressCount++) {
@@ -54,7 +54,7 @@ async function activateByKeyboard(target: Locator) {
     await keyboard.press("Tab");
   }
   await expect(target).toBeFocused();
-  await keyboard.press("Enter");
+  await keyboard.press(key);
 }
 
 for (const colorScheme of ["light", "dark"] as const) {
@@ -107,11 +107,14 @@ test("a show can be starred, ticked and recoloured by keyboard alone", async ({
   await activateByKeyboard(app.getButton("Search"));
   await activateByKeyboard(app.getButton("Star The Night Office"));
   await activateByKeyboard(app.getButton("Close"));
-  await activateByKeyboard(page.getByRole("tab", { name: "To Watch" }));
-  await activateByKeyboard(app.getTick("season 2, episode 1"));
+  await activateByKeyboard(
+    page.getByRole("tab", { name: "To Watch" }),
+    "Space",
+  );
+  await activateByKeyboard(app.getTick("season 2, episode 1"), "Space");
   await activateByKeyboard(app.getButton(/^The Night Office.*unwatched/));
   await activateByKeyboard(app.getButton("Colour: Red"));
-  await activateByKeyboard(page.getByRole("radio", { name: "Teal" }));
+  await activateByKeyboard(page.getByRole("radio", { name: "Teal" }), "Space");
 
   await expect(app.getButton("Colour: Teal")).toBeVisible();
   await expect(app.getText("1 of 4 watched")).toBeVisible();
@@ -136,6 +139,8 @@ test("with reduced motion, a sheet appears without sliding", async ({
   });
 
   await app.pressButton("Colour: Red");
+  // A click would scroll the sheet into view before it has opened.
+  await expect(app.getHeading("Colour")).toBeInViewport();
   await app.selectOption("Teal");
 
   expect(await visiblePositions.evaluate(({ size }) => size)).toBe(1);
