@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 
 import type { BillingErrorKind, Offer } from "@/model";
@@ -46,6 +46,7 @@ export type Paywall = {
 export function usePaywall(): Paywall {
   const { subscription } = useServices();
   const { isUnlimited } = useEntitlement();
+  const isFocused = useIsFocused();
   const [opening] = useState(() => ({
     purpose: blockedAction?.purpose,
     wasUnlimited: isUnlimited,
@@ -69,10 +70,11 @@ export function usePaywall(): Paywall {
   const hasUpgraded =
     isUnlimited && (!opening.wasUnlimited || opening.purpose !== undefined);
   useEffect(() => {
-    if (!hasUpgraded) return;
+    // While another screen covers the Paywall, `goBack` would close that screen instead.
+    if (!hasUpgraded || !isFocused) return;
     goBack();
     takeBlockedAction()?.resumeAction();
-  }, [hasUpgraded]);
+  }, [hasUpgraded, isFocused]);
 
   useEffect(() => () => void takeBlockedAction(), []);
 

@@ -39,7 +39,9 @@ test.describe("at the free limit", () => {
       app.getText("Your purchase is waiting for approval"),
     ).toBeVisible();
 
-    await app.pressPanelButton("Approve the purchase");
+    // The panel closes with the Paywall, so pressing Close would close Search.
+    await app.pressButton("Developer panel");
+    await app.pressButton("Approve the purchase");
 
     await expect(app.getButton("Unstar Studio Six")).toBeVisible();
   });

@@ -6,7 +6,12 @@ import type { BillingMode } from "@/dev/local-billing";
 import type { Adapters } from "@/model";
 import { buildEntry } from "@/test/catalogue/builders";
 
-import { launchApp, renderApp, seedLibrary } from "./support/launch-app";
+import {
+  launchApp,
+  openRoute,
+  renderApp,
+  seedLibrary,
+} from "./support/launch-app";
 import { suspendNextCall } from "./support/suspend-next-call";
 import {
   answerConfirmation,
@@ -96,6 +101,18 @@ test("approving a pending purchase completes the star", async () => {
 
   await act(billing.approvePendingPurchase);
 
+  await expectBlockedStarCompleted();
+});
+
+test("an approval while another screen covers the Paywall completes the star on return", async () => {
+  const { billing } = await exceedFreeLimit("pending");
+  await pressButton(BUY_LABEL);
+  await openRoute("/privacy");
+
+  await act(billing.approvePendingPurchase);
+
+  expect(screen.getByRole("heading", { name: "Privacy" })).toBeVisible();
+  await pressButton("Back");
   await expectBlockedStarCompleted();
 });
 
