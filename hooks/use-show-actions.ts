@@ -4,7 +4,7 @@ import type { CatalogueShow, ShowPreferences, UnstarImpact } from "@/model";
 
 import { playLightHaptic, reportFailure, showToast } from "./feedback";
 import { openPaywall } from "./use-paywall";
-import { useServices } from "./use-services";
+import { type Services, useServices } from "./use-services";
 
 type ShowActions = {
   /** True while the show is being starred or its episodes are being fetched. */
@@ -16,6 +16,27 @@ type ShowActions = {
   changePreferences(changes: Partial<ShowPreferences>): Promise<void>;
 };
 
+function starOrOpenPaywall(
+  stars: Services["stars"],
+  show: CatalogueShow,
+  runLoad: (load: () => Promise<void>) => void,
+): void {
+  async function starShow(): Promise<void> {
+    const outcome = await stars.starShow(show);
+    if (outcome === "limitReached") {
+      openPaywall({
+        purpose: `add ${show.name}`,
+        resumeAction: () => starOrOpenPaywall(stars, show, runLoad),
+      });
+    }
+    if (outcome === "starredWithoutEpisodes")
+      showToast(`${show.name} is starred, but its episodes are not loaded yet`);
+  }
+
+  playLightHaptic();
+  runLoad(() => reportFailure(starShow()));
+}
+
 export function useShowActions(show: CatalogueShow): ShowActions {
   const { showUpdates, stars } = useServices();
   // A keyed mutation, so that every screen of this show sees the same loading state.
@@ -26,22 +47,9 @@ export function useShowActions(show: CatalogueShow): ShowActions {
     mutationFn: (load: () => Promise<void>) => load(),
   });
 
-  async function starOrOpenPaywall(): Promise<void> {
-    const outcome = await stars.starShow(show);
-    if (outcome === "limitReached")
-      openPaywall({ purpose: `add ${show.name}`, resumeAction: starShow });
-    if (outcome === "starredWithoutEpisodes")
-      showToast(`${show.name} is starred, but its episodes are not loaded yet`);
-  }
-
-  function starShow(): void {
-    playLightHaptic();
-    runLoad(() => reportFailure(starOrOpenPaywall()));
-  }
-
   return {
     isLoading,
-    starShow,
+    starShow: () => starOrOpenPaywall(stars, show, runLoad),
     reloadShow: () =>
       runLoad(() =>
         reportFailure(
