@@ -8,6 +8,7 @@ import { usePalette } from "@/hooks/use-palette";
 import { ListViewport } from "./list-viewport";
 import { OutlinedCell } from "./outlined-group";
 import { Section } from "./section";
+import { TOAST_HEIGHT } from "./toast-host";
 
 /** How far beyond the screen rows are mounted, in points. */
 const DRAW_DISTANCE = 150;
@@ -127,5 +128,6 @@ export function GroupedList<Item extends ListItem>({
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.large },
   groupEnd: { marginBottom: SPACING.large },
-  content: { paddingBottom: SPACING.small },
+  // Lets the last row scroll clear of a toast, whose Undo would otherwise cover its tick.
+  content: { paddingBottom: TOAST_HEIGHT + SPACING.small },
 });

@@ -13,6 +13,8 @@ import { usePalette } from "@/hooks/use-palette";
 import { Label } from "./label";
 import { Touchable } from "./touchable";
 
+export const TOAST_HEIGHT = 48;
+
 function ToastPill({
   isVisible,
   text1,
@@ -75,9 +77,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.medium,
-    minHeight: 48,
+    minHeight: TOAST_HEIGHT,
     paddingInline: 20,
-    borderRadius: 24,
+    borderRadius: TOAST_HEIGHT / 2,
   },
   text: { flex: 1, paddingBlock: SPACING.medium, fontSize: 15 },
 });
