@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 
 /** A screen opened by a link can have nothing behind it. */
 export function goBack(): void {
@@ -12,6 +12,18 @@ export function openSearch(): void {
 
 export function openShow(showId: number): void {
   router.navigate(`/show/${showId}`);
+}
+
+/** Opens a show, or goes back if the previous screen is that show, so that the stack does not grow. */
+export function useReturnToShow(showId: number): () => void {
+  const navigation = useNavigation();
+  return () => {
+    const previousRoute = navigation.getState()?.routes.at(-2);
+    const { id }: { id?: string } = previousRoute?.params ?? {};
+    if (previousRoute?.name === "show/[id]" && parseRouteId(id) === showId)
+      router.back();
+    else openShow(showId);
+  };
 }
 
 /** An episode that is not stored is found through `previewShowId`. */

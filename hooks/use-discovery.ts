@@ -1,8 +1,4 @@
-import {
-  keepPreviousData,
-  useQuery,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useDebounce } from "use-debounce";
 
 import { HOUR_MS, MINUTE_MS } from "@/constants/durations";
@@ -39,12 +35,10 @@ export function useShowSearch(
   const { discovery } = useServices();
   const isOnline = useIsOnline();
   const [searchText] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
-  const isSearchable = searchText.length >= MIN_SEARCH_LENGTH;
   const query = useQuery({
     queryKey: ["search", searchText],
     queryFn: () => discovery.searchShows(searchText),
-    enabled: isOnline && isSearchable,
-    placeholderData: isSearchable ? keepPreviousData : undefined,
+    enabled: isOnline && searchText.length >= MIN_SEARCH_LENGTH,
     staleTime: MINUTE_MS,
   });
 

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import {
   type ImportEntryResult,
@@ -9,6 +9,7 @@ import {
   type TaskProgress,
 } from "@/model";
 
+import { showToast } from "./feedback";
 import { useServices } from "./use-services";
 
 export type ImportState =
@@ -40,7 +41,13 @@ export function useImport(): ImportFlow {
   const [state, setState] = useState<ImportState>({ step: "idle" });
   const controllerRef = useRef<AbortController>(null);
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  // The system's back button or gesture can close the screen during a step.
+  const onUnmount = useEffectEvent(() => {
+    controllerRef.current?.abort();
+    if (state.step === "matching" || state.step === "merging")
+      showToast("Import stopped. Import the same file again to carry on.");
+  });
+  useEffect(() => () => onUnmount(), []);
 
   function startStep(step: "matching" | "merging"): TaskControl {
     const controller = new AbortController();

@@ -11,7 +11,7 @@ import { PillButton } from "@/components/ui/pill-button";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { TextRow } from "@/components/ui/text-row";
 import { SPACING } from "@/constants/layout";
-import { openShow } from "@/hooks/navigation";
+import { useReturnToShow } from "@/hooks/navigation";
 import { useSetting } from "@/hooks/use-settings";
 import type { EpisodeView } from "@/model";
 import {
@@ -29,6 +29,7 @@ export function EpisodeDetail({ view }: { view: EpisodeView }): ReactElement {
   const { show, starredShow, episode } = view;
   const [isRevealed, setIsRevealed] = useState(false);
   const hidesSpoilers = useSetting("hidesSpoilers") && !isRevealed;
+  const returnToShow = useReturnToShow(show.id);
   const title = getVisibleTitle(episode, hidesSpoilers);
 
   return (
@@ -46,7 +47,7 @@ export function EpisodeDetail({ view }: { view: EpisodeView }): ReactElement {
             )
           }
           glyph="forward"
-          onPress={() => openShow(show.id)}
+          onPress={returnToShow}
         />
       </OutlinedGroup>
       <View style={styles.heading}>

@@ -48,7 +48,8 @@ export function SearchResults({ text }: { text: string }): ReactElement {
     );
   }
   return (
-    <ScrollContent>
+    // The key resets the scroll offset, so that the best match is in view.
+    <ScrollContent key={result.data[0].id}>
       <ResultList shows={result.data} />
     </ScrollContent>
   );

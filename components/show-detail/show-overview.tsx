@@ -37,26 +37,24 @@ export function ShowOverview({ view }: { view: ShowView }): ReactElement {
           <Label role="heading" variant="title" style={styles.name}>
             {show.name}
           </Label>
-          <Label variant="detail" color="secondaryText">
+          <Label variant="detail" color="secondaryText" style={styles.details}>
             {joinDetails(
               show.premiereYear,
               show.network,
               formatStatus(show.status, outline.hasUpcomingDate),
             )}
           </Label>
-          {starredShow && (
-            <>
-              <View style={styles.progress}>
-                <Label variant="detail">{describeProgress(progress)}</Label>
-                <ProgressBar
-                  value={progress.watchedCount}
-                  total={progress.airedCount}
-                  color={SHOW_COLORS[starredShow.colorIndex].hex}
-                />
-              </View>
-              <ColorPicker show={starredShow} />
-            </>
+          {starredShow && progress.airedCount > 0 && (
+            <View style={styles.progress}>
+              <Label variant="detail">{describeProgress(progress)}</Label>
+              <ProgressBar
+                value={progress.watchedCount}
+                total={progress.airedCount}
+                color={SHOW_COLORS[starredShow.colorIndex].hex}
+              />
+            </View>
           )}
+          {starredShow && <ColorPicker show={starredShow} />}
         </View>
       </View>
       {show.summaryHtml ? (
@@ -87,9 +85,10 @@ const styles = StyleSheet.create({
   facts: { alignItems: "flex-start", gap: SPACING.tiny },
   growing: { flex: 1 },
   name: { maxWidth: "100%" },
+  details: { paddingBottom: SPACING.small },
   progress: {
     alignSelf: "stretch",
     gap: SPACING.tiny,
-    paddingBlock: SPACING.small,
+    paddingBottom: SPACING.small,
   },
 });

@@ -12,6 +12,8 @@ import { describeProgress, describeShowSchedule } from "@/utils";
 
 export function ShowRow({ show }: { show: ShowItem }): ReactElement {
   const schedule = describeShowSchedule(show, useTimeContext());
+  const hasProgress = show.airedCount > 0;
+  const spokenProgress = hasProgress ? `, ${describeProgress(show)}` : "";
   return (
     <TextRow
       testID="show-row"
@@ -19,15 +21,17 @@ export function ShowRow({ show }: { show: ShowItem }): ReactElement {
       title={show.showName}
       detail={schedule}
       leading={<ShowMarker show={show} />}
-      aside={<ProgressCount progress={show} />}
-      aria-label={`${show.showName}, ${schedule}, ${describeProgress(show)}`}
+      aside={hasProgress && <ProgressCount progress={show} />}
+      aria-label={`${show.showName}, ${schedule}${spokenProgress}`}
       onPress={() => openShow(show.showId)}
     >
-      <ProgressBar
-        value={show.watchedCount}
-        total={show.airedCount}
-        color={SHOW_COLORS[show.colorIndex].hex}
-      />
+      {hasProgress && (
+        <ProgressBar
+          value={show.watchedCount}
+          total={show.airedCount}
+          color={SHOW_COLORS[show.colorIndex].hex}
+        />
+      )}
     </TextRow>
   );
 }
