@@ -1,6 +1,6 @@
 import { create } from "zustand";
 
-import type { EpisodeItem, EpisodeSelection } from "@/model";
+import type { EpisodeItem, EpisodeSelection, WatchMark } from "@/model";
 import { formatCode, formatCount } from "@/utils";
 
 import { playLightHaptic, reportFailure, showToast } from "./feedback";
@@ -21,6 +21,22 @@ export function useIsWatched({ id, isWatched }: EpisodeItem): boolean {
   return usePendingMarks((pendingMarks) => pendingMarks[id] ?? isWatched);
 }
 
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
+let lastUndoBatch = { tappedAt: -Infinity, marks: [] as WatchMark[] };
+
+/**
+ * Returns the marks that share this tap's Undo. The next episode replaces a
+ * ticked one under the finger, so a double tap marks two, and Undo must revert both.
+ */
+function joinUndoBatch(): WatchMark[] {
+  const tappedAt = performance.now();
+  const isDoubleTap =
+    tappedAt - lastUndoBatch.tappedAt < DOUBLE_TAP_INTERVAL_MS;
+  lastUndoBatch = { tappedAt, marks: isDoubleTap ? lastUndoBatch.marks : [] };
+  return lastUndoBatch.marks;
+}
+
 type WatchActions = {
   setEpisodeWatched(
     episode: EpisodeItem,
@@ -38,28 +54,34 @@ type WatchActions = {
 export function useWatchActions(): WatchActions {
   const { watch } = useServices();
 
-  async function writeMarks(
+  function writeMarks(
     selection: EpisodeSelection,
     isWatched: boolean,
-    describeSubject?: (markCount: number) => string,
-  ): Promise<void> {
+  ): Promise<WatchMark[]> {
     playLightHaptic();
-    const marks = await (isWatched
+    return isWatched
       ? watch.markWatched(selection)
-      : watch.markUnwatched(selection));
-    if (!describeSubject) return;
-    if (marks.length === 0)
-      return showToast(isWatched ? "Already watched" : "Already unwatched");
-    showToast(
-      `${describeSubject(marks.length)} marked ${isWatched ? "watched" : "unwatched"}`,
-      {
-        label: "Undo",
-        onPress: () =>
-          reportFailure(
-            isWatched ? watch.removeMarks(marks) : watch.restoreMarks(marks),
-          ),
-      },
-    );
+      : watch.markUnwatched(selection);
+  }
+
+  function offerUndo(
+    marks: WatchMark[],
+    isWatched: boolean,
+    episode?: EpisodeItem,
+  ): void {
+    const stateText = isWatched ? "watched" : "unwatched";
+    if (marks.length === 0) return showToast(`Already ${stateText}`);
+    const subject =
+      episode && marks.length === 1
+        ? formatCode(episode)
+        : formatCount(marks.length, "episode");
+    showToast(`${subject} marked ${stateText}`, {
+      label: "Undo",
+      onPress: () =>
+        reportFailure(
+          isWatched ? watch.removeMarks(marks) : watch.restoreMarks(marks),
+        ),
+    });
   }
 
   function setSelectionWatched(
@@ -67,24 +89,31 @@ export function useWatchActions(): WatchActions {
     isWatched: boolean,
   ): Promise<void> {
     return reportFailure(
-      writeMarks(selection, isWatched, (markCount) =>
-        formatCount(markCount, "episode"),
+      writeMarks(selection, isWatched).then((marks) =>
+        offerUndo(marks, isWatched),
       ),
     );
+  }
+
+  async function writeEpisodeMark(
+    episode: EpisodeItem,
+    isWatched: boolean,
+    offersUndo?: boolean,
+  ): Promise<void> {
+    const undoBatch = offersUndo && isWatched ? joinUndoBatch() : [];
+    const marks = await writeMarks(
+      { kind: "episode", episodeId: episode.id },
+      isWatched,
+    );
+    undoBatch.push(...marks);
+    if (offersUndo) offerUndo(undoBatch, isWatched, episode);
   }
 
   return {
     async setEpisodeWatched(episode, isWatched, options) {
       usePendingMarks.setState({ [episode.id]: isWatched });
-      const describeSubject = options?.offersUndo
-        ? () => formatCode(episode)
-        : undefined;
       await reportFailure(
-        writeMarks(
-          { kind: "episode", episodeId: episode.id },
-          isWatched,
-          describeSubject,
-        ),
+        writeEpisodeMark(episode, isWatched, options?.offersUndo),
       );
       clearPendingMark(episode.id, isWatched);
     },

@@ -29,10 +29,12 @@ export function ToWatchRow({
   // A mouse drag also ends in a click, which must not open the episode.
   const isSwipingRef = useRef(false);
 
-  // A recycled row would otherwise stay open.
+  // A recycled row would otherwise stay open. `reset` skips the animation, but only
+  // `close` disables the open row's tap gesture and calls `onSwipeableClose`.
   useLayoutEffect(() => {
-    if (isSwipingRef.current) swipeableRef.current?.reset();
-    isSwipingRef.current = false;
+    if (!isSwipingRef.current) return;
+    swipeableRef.current?.reset();
+    swipeableRef.current?.close();
   }, [episode.id]);
 
   function onPress(): void {
@@ -46,7 +48,8 @@ export function ToWatchRow({
       renderRightActions={renderSwipeAction}
       onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
       onSwipeableClose={() => (isSwipingRef.current = false)}
-      onSwipeableOpen={() =>
+      // On release: `onSwipeableOpen` never fires if the animation is interrupted.
+      onSwipeableWillOpen={() =>
         setEpisodeWatched(episode, true, { offersUndo: true })
       }
       childrenContainerStyle={{ backgroundColor: palette.card }}

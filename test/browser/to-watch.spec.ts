@@ -31,6 +31,9 @@ test.describe("with two unwatched episodes", () => {
     app,
   }) => {
     await dragRow(app, "S02E01 · New Hires", 200);
+    // Unmounts the row before its animation can end.
+    await app.selectOption("Up next");
+    await app.selectOption("New episodes");
 
     await expect(app.getRows("to-watch-row")).toHaveText([/Overtime/]);
     await app.openShow("The Night Office");

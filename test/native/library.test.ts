@@ -1,6 +1,8 @@
 import { act, screen, within } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { Linking, Platform } from "react-native";
 
+import { HOUR_MS } from "@/constants/durations";
 import { SHOW_COLORS } from "@/constants/palette";
 import { buildEntry } from "@/test/catalogue/builders";
 import { formatShortcutTitle } from "@/utils";
@@ -171,6 +173,20 @@ describe("Search", () => {
     );
   });
 
+  test("a pending search shows a spinner instead of the previous answer", async () => {
+    const { services } = await launchApp({
+      entries: [NIGHT_OFFICE],
+      route: "/search",
+    });
+    await enterSearchText("zzzz");
+    await screen.findByText("No shows found");
+    suspendNextCall(services.discovery, "searchShows");
+
+    await enterSearchText("office");
+
+    expect(await screen.findByLabelText("Searching")).toBeVisible();
+  });
+
   test("On today lists only today's shows, most popular first", async () => {
     await launchApp({
       entries: [
@@ -194,11 +210,59 @@ describe("watched marks", () => {
   test("a swiped episode leaves To Watch and is ticked in Show detail", async () => {
     await launchApp({ starred: [HARBOUR_LIGHTS], route: "/to-watch" });
 
-    await sendEvent(await screen.findByTestId("to-watch-row"), "swipeableOpen");
+    await sendEvent(
+      await screen.findByTestId("to-watch-row"),
+      "swipeableWillOpen",
+    );
 
     expect(await screen.findByText("All caught up")).toBeVisible();
     await openRoute("/show/1");
     expect(await screen.findByLabelText(FIRST_EPISODE_TICK)).toBeChecked();
+  });
+
+  describe("Undo after two ticks in To Watch", () => {
+    let tappedAt = performance.now();
+
+    async function tickTwice(intervalMs: number) {
+      await launchApp({
+        starred: [
+          buildEntry(4, "Deep Field", [
+            "2027-01-05T01:00Z",
+            "2027-01-06T01:00Z",
+          ]),
+        ],
+        route: "/to-watch",
+      });
+      tappedAt += HOUR_MS;
+      await jest.mocked(performance.now).withImplementation(
+        () => tappedAt,
+        async () => {
+          await pressControl("checkbox", /episode 1 watched/);
+          tappedAt += intervalMs;
+          await pressControl("checkbox", /episode 2 watched/);
+        },
+      );
+    }
+
+    test("reverts both marks of a double tap", async () => {
+      await tickTwice(150);
+      await screen.findByText("2 episodes marked watched");
+
+      await pressButton("Undo");
+
+      expect(await screen.findByText("2 unwatched")).toBeVisible();
+    });
+
+    test("reverts only the second of two separate taps", async () => {
+      await tickTwice(1000);
+      await screen.findByText("S01E02 marked watched");
+
+      await pressButton("Undo");
+
+      expect(await screen.findByTestId("to-watch-row")).toHaveTextContent(
+        /S01E02/,
+      );
+    });
   });
 
   test("ticking a show in Up next advances it to the following episode", async () => {
@@ -254,6 +318,29 @@ describe("watched marks", () => {
 describe("Show detail", () => {
   const launchShowDetail = () =>
     launchApp({ starred: [HARBOUR_LIGHTS], route: "/show/1" });
+
+  test("returning through an episode's show row leaves one Back to the tabs", async () => {
+    await launchShowDetail();
+    await pressButton(/^season 1, episode 1/);
+
+    await pressButton(/^Harbour Lights/);
+    await pressButton("Back");
+
+    expect(screen.getByRole("heading", { name: "Upcoming" })).toBeVisible();
+  });
+
+  test("opened from an episode, it leads back to that episode", async () => {
+    await launchApp({
+      starred: [HARBOUR_LIGHTS, NIGHT_OFFICE],
+      route: "/show/2",
+    });
+    await openRoute("/episode/101");
+
+    await pressButton(/^Harbour Lights/);
+    await pressButton("Back");
+
+    expect(screen.getByRole("heading", { name: /Episode 101/ })).toBeVisible();
+  });
 
   test("the unstar confirmation puts Cancel before the destructive choice", async () => {
     await launchShowDetail();
@@ -393,6 +480,31 @@ describe("Show detail", () => {
 
     expect(await screen.findByText("Couldn't open store")).toBeOnTheScreen();
   });
+});
+
+test("Shows prints no progress for a show that has not aired", async () => {
+  await launchApp({ starred: [NIGHT_OFFICE], route: "/shows" });
+
+  expect(await screen.findByTestId("show-row")).toHaveTextContent(
+    /Tomorrow 02:00$/,
+  );
+});
+
+test("leaving during an import says that it has stopped", async () => {
+  const { device, services } = await launchApp({ route: "/backup" });
+  device.filesToPick = [
+    {
+      name: "history.zip",
+      byteCount: 0,
+      readBytes: async () => new Uint8Array(),
+    },
+  ];
+  suspendNextCall(services.imports, "prepareImport");
+  await pressButton(/^Import a file/);
+
+  await act(async () => router.back());
+
+  expect(await screen.findByText(/^Import stopped/)).toBeOnTheScreen();
 });
 
 describe("a screen that throws", () => {
