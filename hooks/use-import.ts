@@ -12,7 +12,7 @@ import {
 import { showToast } from "./feedback";
 import { useServices } from "./use-services";
 
-export type ImportState =
+type ImportState =
   | { step: "idle"; errorMessage?: string }
   | { step: "matching" | "merging"; progress: TaskProgress | null }
   | { step: "preview"; plan: ImportPlan }

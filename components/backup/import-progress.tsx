@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import { type ReactElement, useState } from "react";
 
 import { MessageState } from "@/components/ui/message-state";
@@ -18,6 +19,8 @@ export function ImportProgress({
   progress,
   onCancel,
 }: ImportProgressProps): ReactElement {
+  // An import can take minutes, and a locked phone would suspend it.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const [isCancelling, setIsCancelling] = useState(false);
   const count = progress
     ? `${formatNumber(progress.completedCount)} of ${formatCount(progress.totalCount, "show")}. `

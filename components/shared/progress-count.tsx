@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { Label } from "@/components/ui/label";
 import type { WatchProgress } from "@/model";
-import { isComplete } from "@/utils";
+import { formatNumber, isComplete } from "@/utils";
 
 export function ProgressCount({
   progress,
@@ -14,7 +14,7 @@ export function ProgressCount({
       variant="detail"
       color={isComplete(progress) ? "watched" : "secondaryText"}
     >
-      {`${progress.watchedCount} / ${progress.airedCount}`}
+      {`${formatNumber(progress.watchedCount)} / ${formatNumber(progress.airedCount)}`}
     </Label>
   );
 }

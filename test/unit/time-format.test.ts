@@ -76,6 +76,7 @@ test.each([
   [42, "42 min"],
   [180, "3 h"],
   [200, "3 h 20 min"],
+  [90_780, "1,513 h"],
 ])("%d minutes read %s", (minuteCount, expected) => {
   expect(formatDuration(minuteCount)).toBe(expected);
 });

@@ -1,6 +1,7 @@
 import type { SeasonSummary, WatchProgress } from "@/model";
 
 import { sumItems } from "../common/collection.util";
+import { formatNumber } from "../common/text.util";
 
 export function isComplete({
   airedCount,
@@ -34,7 +35,7 @@ export function describeProgress({
   airedCount,
   watchedCount,
 }: WatchProgress): string {
-  return `${watchedCount} of ${airedCount} watched`;
+  return `${formatNumber(watchedCount)} of ${formatNumber(airedCount)} watched`;
 }
 
 export function sumProgress(seasons: WatchProgress[]): WatchProgress {

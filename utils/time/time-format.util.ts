@@ -7,6 +7,7 @@ import type {
   WallTime,
 } from "@/model";
 
+import { formatNumber } from "../common/text.util";
 import {
   countDaysBetween,
   getLocalDate,
@@ -125,5 +126,6 @@ export function formatDuration(minuteCount: number): string {
   const hours = Math.floor(minuteCount / 60);
   const minutes = minuteCount % 60;
   if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  const hoursText = `${formatNumber(hours)} h`;
+  return minutes === 0 ? hoursText : `${hoursText} ${minutes} min`;
 }
