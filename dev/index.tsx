@@ -4,11 +4,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
 
 import { appConfig } from "@/adapters/app-config";
-import {
-  deviceConnectivity,
-  deviceRegionCode,
-  userAgent,
-} from "@/adapters/device";
+import { deviceRegionCode, userAgent } from "@/adapters/device";
 import { fileExchange } from "@/adapters/files";
 import { openSqliteConnection } from "@/adapters/sqlite";
 import { createTvmazeCatalogue } from "@/adapters/tvmaze/catalogue";
@@ -17,6 +13,7 @@ import type { KeyValueStorage } from "@/model";
 import { createServices } from "@/services";
 
 import { readCatalogueSource } from "./catalogue-source";
+import { createDevConnectivity } from "./connectivity";
 import { devClock } from "./dev-clock";
 import { createLocalBilling } from "./local-billing";
 import { DevStrip } from "./panel/dev-strip";
@@ -49,12 +46,13 @@ const servicesPromise = createServices({
   openConnection: () => connectionPromise,
   storage,
   clock: devClock,
-  connectivity: deviceConnectivity,
+  connectivity: createDevConnectivity(source),
   catalogue: createTvmazeCatalogue({ baseUrl: source.url, userAgent }),
   billing,
   files: fileExchange,
 });
 
+system.recoverFromLock?.(connectionPromise);
 system.registerBackgroundRefresh?.(async () =>
   (await servicesPromise).lifecycle.runBackgroundRefresh(),
 );

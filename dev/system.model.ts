@@ -1,10 +1,11 @@
 import type { Adapters } from "@/model";
 
-/** The parts of the operating system that a browser lacks. */
+/** What differs between a development build and a browser. */
 export type System = {
   adapters: Pick<
     Adapters,
     "alertScheduler" | "shortcutMenu" | "entryRouteSources"
   >;
   registerBackgroundRefresh?(runRefresh: () => Promise<void>): void;
+  recoverFromLock?(connectionPromise: Promise<unknown>): void;
 };

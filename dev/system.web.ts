@@ -9,6 +9,7 @@ import { createEmitter } from "@/test/stand-ins/emitter";
 import { devClock } from "./dev-clock";
 import type { System } from "./system.model";
 
+const RELOADED_KEY = "cuelight-dev-reloaded";
 const PERMISSION_KEY = "cuelight-dev-alert-permission";
 
 export const alertScheduler = createMemoryAlertScheduler();
@@ -43,6 +44,18 @@ function showDueAlerts(): void {
 
 setInterval(showDueAlerts, SECOND_MS);
 
+/** After a reload, the previous page's worker can hold the database a little longer. Reloads once more. */
+function recoverFromLock(connectionPromise: Promise<unknown>): void {
+  connectionPromise.then(
+    () => sessionStorage.removeItem(RELOADED_KEY),
+    () => {
+      if (sessionStorage.getItem(RELOADED_KEY)) return;
+      sessionStorage.setItem(RELOADED_KEY, "true");
+      setTimeout(() => location.reload(), 2 * SECOND_MS);
+    },
+  );
+}
+
 export const system: System = {
   adapters: {
     alertScheduler,
@@ -51,4 +64,5 @@ export const system: System = {
     },
     entryRouteSources: [entryRoutes.subscribe],
   },
+  recoverFromLock,
 };

@@ -82,3 +82,16 @@ test("a star outlives a failed fetch, and the show can be loaded later", async (
 
   await expect(app.getRows("episode-row")).toHaveCount(3);
 });
+
+test("a loopback catalogue can be searched on a machine with no network", async ({
+  app,
+}) => {
+  await app.page.addInitScript(() =>
+    Object.defineProperty(navigator, "onLine", { value: false }),
+  );
+  await app.openRoute("/search");
+
+  await app.searchFor("harbour");
+
+  await expect(app.getButton("Star Harbour Lights")).toBeVisible();
+});

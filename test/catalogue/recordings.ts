@@ -3,7 +3,7 @@ import path from "node:path";
 
 import type { CatalogueEntry } from "./builders";
 
-export type Recordings = {
+type Recordings = {
   entries: CatalogueEntry[];
   /** Whole response bodies by file name without ".json", such as "search-office". */
   responses: Map<string, any>;

@@ -3,7 +3,7 @@ import { foldText } from "@/utils/common/text.util";
 
 import type { CatalogueEntry } from "./builders";
 
-export type CatalogueData = {
+type CatalogueData = {
   entries: Map<number, CatalogueEntry>;
   responses: Map<string, any>;
   getNow(): number;

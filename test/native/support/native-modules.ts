@@ -14,7 +14,7 @@ const TASK_EVENT_NAME = "TaskManager.executeTask";
 const BACKGROUND_TASK_AVAILABLE = 2;
 
 /** Call it before the module's package is loaded. */
-export function installNativeModule<Members extends object>(
+function installNativeModule<Members extends object>(
   name: string,
   members: Members,
 ) {
