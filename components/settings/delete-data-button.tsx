@@ -7,16 +7,21 @@ import { useSettingsActions } from "@/hooks/use-settings";
 export function DeleteDataButton(): ReactElement {
   const { deleteAllData } = useSettingsActions();
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
 
-  function onAnswer(isConfirmed: boolean): void {
+  async function onAnswer(isConfirmed: boolean): Promise<void> {
     setIsConfirming(false);
-    if (isConfirmed) void deleteAllData();
+    if (!isConfirmed) return;
+    setIsDeleting(true);
+    await deleteAllData();
+    setIsDeleting(false);
   }
 
   return (
     <>
       <PillButton
-        label="Delete all data"
+        label={isDeleting ? "Deleting" : "Delete all data"}
+        disabled={isDeleting}
         tone="destructive"
         onPress={() => setIsConfirming(true)}
       />
