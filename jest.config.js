@@ -47,6 +47,8 @@ function createNativeProject(platform) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: "100%",
   testTimeout: 60_000,
   projects: [
     createNodeProject("node", ["unit", "integration", "simulation"]),

@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
 
 import { getChromiumOptions } from "../support/preview";
@@ -6,7 +8,7 @@ export default defineConfig({
   globalSetup: "./support/global-setup.ts",
   outputDir: "../../test-results",
   fullyParallel: true,
-  workers: "100%",
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: true,
   reporter: "list",
   timeout: 90_000,
