@@ -8,7 +8,7 @@ export default defineConfig({
   globalSetup: "./support/global-setup.ts",
   outputDir: "../../test-results",
   fullyParallel: true,
-  workers: Math.min(4, availableParallelism()),
+  workers: Math.min(4, availableParallelism() + 1),
   forbidOnly: true,
   reporter: "list",
   timeout: 90_000,
