@@ -90,7 +90,7 @@ export default function createConfig({
       blockedPermissions: BLOCKED_PERMISSIONS,
     },
     plugins: [
-      "expo-router",
+      ["expo-router", { sitemap: false }],
       "expo-background-task",
       "expo-localization",
       "expo-quick-actions",
