@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { PillButton } from "@/components/ui/buttons/pill-button";
 import { MessageState } from "@/components/ui/message-state";
-import { PillButton } from "@/components/ui/pill-button";
 import { ScreenCard } from "@/components/ui/screen-card";
 import { goBack } from "@/hooks/navigation";
 

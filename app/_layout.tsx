@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useColorScheme } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { useAppLifecycle } from "@/hooks/use-app-lifecycle";
+import { useAppLifecycle } from "@/hooks/root/use-app-lifecycle";
 import { usePalette } from "@/hooks/use-palette";
 
 export { ScreenFailure as ErrorBoundary } from "@/components/root/screen-failure";

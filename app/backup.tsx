@@ -6,7 +6,7 @@ import { ImportProgress } from "@/components/backup/import-progress";
 import { ImportResult } from "@/components/backup/import-result";
 import { ScreenCard } from "@/components/ui/screen-card";
 import { goBack } from "@/hooks/navigation";
-import { useImport } from "@/hooks/use-import";
+import { useImport } from "@/hooks/transfer/use-import";
 
 export { ScreenFailure as ErrorBoundary } from "@/components/root/screen-failure";
 

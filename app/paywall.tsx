@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { PlanComparison } from "@/components/paywall/plan-comparison";
 import { PurchaseControls } from "@/components/paywall/purchase-controls";
-import { RoundButton } from "@/components/ui/round-button";
+import { RoundButton } from "@/components/ui/buttons/round-button";
 import { ScreenCard } from "@/components/ui/screen-card";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { SPACING } from "@/constants/layout";
 import { goBack } from "@/hooks/navigation";
-import { usePaywall } from "@/hooks/use-paywall";
-import { useEntitlement } from "@/hooks/use-subscription";
+import { usePaywall } from "@/hooks/subscription/use-paywall";
+import { useEntitlement } from "@/hooks/subscription/use-subscription";
 
 export { ScreenFailure as ErrorBoundary } from "@/components/root/screen-failure";
 

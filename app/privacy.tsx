@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
-import { OutlinedGroup } from "@/components/ui/outlined-group";
+import { PillButton } from "@/components/ui/buttons/pill-button";
+import { OutlinedGroup } from "@/components/ui/lists/outlined-group";
+import { TextRow } from "@/components/ui/lists/text-row";
 import { Paragraph } from "@/components/ui/paragraph";
-import { PillButton } from "@/components/ui/pill-button";
 import { ScreenCard } from "@/components/ui/screen-card";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { Section } from "@/components/ui/section";
-import { TextRow } from "@/components/ui/text-row";
 import { openWebPage } from "@/hooks/external-links";
 import { goBack } from "@/hooks/navigation";
 import { useAppConfig } from "@/hooks/use-settings";

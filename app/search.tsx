@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 
 import { SearchResults } from "@/components/search/search-results";
-import { RoundButton } from "@/components/ui/round-button";
+import { RoundButton } from "@/components/ui/buttons/round-button";
+import { SearchField } from "@/components/ui/fields/search-field";
 import { ScreenCard } from "@/components/ui/screen-card";
-import { SearchField } from "@/components/ui/search-field";
 import { goBack } from "@/hooks/navigation";
 
 export { ScreenFailure as ErrorBoundary } from "@/components/root/screen-failure";

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { StatisticsReport } from "@/components/statistics/statistics-report";
 import { ScreenCard } from "@/components/ui/screen-card";
 import { Spinner } from "@/components/ui/spinner";
+import { useStatistics } from "@/hooks/library/use-library";
 import { goBack } from "@/hooks/navigation";
-import { useStatistics } from "@/hooks/use-library";
 
 export { ScreenFailure as ErrorBoundary } from "@/components/root/screen-failure";
 

@@ -1,10 +1,10 @@
 import { useStore } from "zustand";
 
+import { useLibraryQuery } from "@/hooks/library/use-library-query";
+import { useServices } from "@/hooks/root/use-services";
 import type { AlertStatus, EpisodeAlertState } from "@/model";
 
 import { reportFailure, showToast } from "./feedback";
-import { useLibraryQuery } from "./use-library-query";
-import { useServices } from "./use-services";
 
 export function useAlertStatus(): AlertStatus {
   return useStore(useServices().alerts.statusStore);

@@ -3,6 +3,7 @@ import { useDebounce } from "use-debounce";
 
 import { HOUR_MS, MINUTE_MS } from "@/constants/durations";
 import { MIN_SEARCH_LENGTH, SEARCH_DEBOUNCE_MS } from "@/constants/limits";
+import { useServices } from "@/hooks/root/use-services";
 import {
   type CatalogueShow,
   type EpisodeDetail,
@@ -12,7 +13,6 @@ import {
 import { buildPreviewEpisodes, getToday } from "@/utils";
 
 import { useIsOnline } from "./use-refresh";
-import { useServices } from "./use-services";
 import { useSetting } from "./use-settings";
 import { useTimeContext } from "./use-time-context";
 

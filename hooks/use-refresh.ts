@@ -1,8 +1,7 @@
 import { useStore } from "zustand";
 
+import { useServices } from "@/hooks/root/use-services";
 import type { TaskProgress } from "@/model";
-
-import { useServices } from "./use-services";
 
 export function useIsOnline(): boolean {
   return useStore(

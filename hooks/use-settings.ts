@@ -1,9 +1,9 @@
 import { useStore } from "zustand";
 
+import { useServices } from "@/hooks/root/use-services";
 import type { AppConfig, Preferences, Settings } from "@/model";
 
 import { reportFailure, showToast } from "./feedback";
-import { useServices } from "./use-services";
 
 export function useAppConfig(): AppConfig {
   return useServices().config;

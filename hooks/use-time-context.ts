@@ -1,8 +1,8 @@
 import { useStore } from "zustand";
 
+import { useServices } from "@/hooks/root/use-services";
 import type { TimeContext } from "@/model";
 
-import { useServices } from "./use-services";
 import { useSetting } from "./use-settings";
 
 /** Changes each minute, and with the zone or the clock format. */

@@ -8,7 +8,7 @@ import { Glyph } from "@/components/ui/glyph";
 import type { GlyphName } from "@/components/ui/glyph-names";
 import { MAX_CARD_WIDTH, TAB_BAR_HEIGHT } from "@/constants/layout";
 import { playLightHaptic } from "@/hooks/feedback";
-import { useToWatchCount } from "@/hooks/use-library";
+import { useToWatchCount } from "@/hooks/library/use-library";
 import { usePalette } from "@/hooks/use-palette";
 
 // Already on for phones. In a browser it takes inactive tabs out of the focus order.

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Platform } from "react-native";
 
 import { SyncBanner } from "@/components/shared/sync-banner";
-import { RoundButton } from "@/components/ui/round-button";
+import { RoundButton } from "@/components/ui/buttons/round-button";
 import { ScreenCard } from "@/components/ui/screen-card";
 import { RefreshButton } from "@/components/upcoming/refresh-button";
 import { UpcomingList } from "@/components/upcoming/upcoming-list";

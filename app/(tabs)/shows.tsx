@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { SyncBanner } from "@/components/shared/sync-banner";
 import { ShowList } from "@/components/shows/show-list";
-import { RoundButton } from "@/components/ui/round-button";
+import { RoundButton } from "@/components/ui/buttons/round-button";
 import { ScreenCard } from "@/components/ui/screen-card";
 import { openSearch } from "@/hooks/navigation";
 

@@ -3,8 +3,8 @@ import { type ReactElement, useState } from "react";
 import { SyncBanner } from "@/components/shared/sync-banner";
 import { ToWatchList } from "@/components/to-watch/to-watch-list";
 import { UpNextList } from "@/components/to-watch/up-next-list";
+import { SegmentedControl } from "@/components/ui/fields/segmented-control";
 import { ScreenCard } from "@/components/ui/screen-card";
-import { SegmentedControl } from "@/components/ui/segmented-control";
 
 export { ScreenFailure as ErrorBoundary } from "@/components/root/screen-failure";
 

@@ -4,8 +4,8 @@ import type { ReactElement } from "react";
 import { EpisodeDetail } from "@/components/episode-detail/episode-detail";
 import { PendingDetail } from "@/components/shared/pending-detail";
 import { ScreenCard } from "@/components/ui/screen-card";
+import { useEpisodeView } from "@/hooks/library/use-detail";
 import { goBack, parseRouteId } from "@/hooks/navigation";
-import { useEpisodeView } from "@/hooks/use-detail";
 
 export { ScreenFailure as ErrorBoundary } from "@/components/root/screen-failure";
 

@@ -5,8 +5,8 @@ import { PendingDetail } from "@/components/shared/pending-detail";
 import { StarButton } from "@/components/shared/star-button";
 import { ShowDetail } from "@/components/show-detail/show-detail";
 import { ScreenCard } from "@/components/ui/screen-card";
+import { useShowView } from "@/hooks/library/use-detail";
 import { goBack, parseRouteId } from "@/hooks/navigation";
-import { useShowView } from "@/hooks/use-detail";
 
 export { ScreenFailure as ErrorBoundary } from "@/components/root/screen-failure";
 

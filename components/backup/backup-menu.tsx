@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
-import { OutlinedGroup } from "@/components/ui/outlined-group";
+import { OutlinedGroup } from "@/components/ui/lists/outlined-group";
+import { TextRow } from "@/components/ui/lists/text-row";
 import { Paragraph } from "@/components/ui/paragraph";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { Section } from "@/components/ui/section";
 import { Spinner } from "@/components/ui/spinner";
-import { TextRow } from "@/components/ui/text-row";
-import { useExport } from "@/hooks/use-export";
+import { useExport } from "@/hooks/transfer/use-export";
 
 type BackupMenuProps = { errorMessage?: string; onImport(): void };
 

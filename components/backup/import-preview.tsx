@@ -2,15 +2,18 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
-import { GroupedList, type ListGroup } from "@/components/ui/grouped-list";
-import { OutlinedGroup } from "@/components/ui/outlined-group";
-import { PillButton } from "@/components/ui/pill-button";
+import { PillButton } from "@/components/ui/buttons/pill-button";
+import {
+  GroupedList,
+  type ListGroup,
+} from "@/components/ui/lists/grouped-list";
+import { OutlinedGroup } from "@/components/ui/lists/outlined-group";
+import { TextRow } from "@/components/ui/lists/text-row";
+import { ToggleRow } from "@/components/ui/lists/toggle-row";
 import { Spinner } from "@/components/ui/spinner";
-import { TextRow } from "@/components/ui/text-row";
-import { ToggleRow } from "@/components/ui/toggle-row";
 import { SPACING } from "@/constants/layout";
-import { useImportSelection } from "@/hooks/use-import-selection";
-import { useShowCount } from "@/hooks/use-library";
+import { useShowCount } from "@/hooks/library/use-library";
+import { useImportSelection } from "@/hooks/transfer/use-import-selection";
 import type { ImportEntry, ImportOptions, ImportPlan } from "@/model";
 import { formatCount, sumItems } from "@/utils";
 

@@ -1,8 +1,8 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { type ReactElement, useState } from "react";
 
+import { PillButton } from "@/components/ui/buttons/pill-button";
 import { MessageState } from "@/components/ui/message-state";
-import { PillButton } from "@/components/ui/pill-button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Spinner } from "@/components/ui/spinner";
 import type { TaskProgress } from "@/model";

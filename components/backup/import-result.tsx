@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { GroupedList } from "@/components/ui/grouped-list";
-import { OutlinedGroup } from "@/components/ui/outlined-group";
-import { PillButton } from "@/components/ui/pill-button";
-import { TextRow } from "@/components/ui/text-row";
+import { PillButton } from "@/components/ui/buttons/pill-button";
+import { GroupedList } from "@/components/ui/lists/grouped-list";
+import { OutlinedGroup } from "@/components/ui/lists/outlined-group";
+import { TextRow } from "@/components/ui/lists/text-row";
 import { SPACING } from "@/constants/layout";
 import type { ImportEntryResult } from "@/model";
 import { buildImportReport, formatCount } from "@/utils";

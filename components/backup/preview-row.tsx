@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
 
 import { Poster } from "@/components/shared/poster";
-import { ChoiceSheet } from "@/components/ui/choice-sheet";
+import { TickButton } from "@/components/ui/buttons/tick-button";
 import { Label } from "@/components/ui/label";
-import { TextRow } from "@/components/ui/text-row";
-import { TickButton } from "@/components/ui/tick-button";
-import type { ImportSelection } from "@/hooks/use-import-selection";
+import { TextRow } from "@/components/ui/lists/text-row";
+import { ChoiceSheet } from "@/components/ui/overlays/choice-sheet";
+import type { ImportSelection } from "@/hooks/transfer/use-import-selection";
 import type { ImportEntry } from "@/model";
 import { formatCount, joinDetails } from "@/utils";
 

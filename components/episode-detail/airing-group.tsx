@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { Countdown } from "@/components/shared/countdown";
-import { OutlinedGroup } from "@/components/ui/outlined-group";
-import { TextRow } from "@/components/ui/text-row";
+import { OutlinedGroup } from "@/components/ui/lists/outlined-group";
+import { TextRow } from "@/components/ui/lists/text-row";
 import { useEpisodeAlertState } from "@/hooks/use-alerts";
 import { useTimeContext } from "@/hooks/use-time-context";
 import type { EpisodeView } from "@/model";

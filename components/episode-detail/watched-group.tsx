@@ -1,10 +1,13 @@
 import type { ReactElement } from "react";
 
-import { OutlinedGroup } from "@/components/ui/outlined-group";
-import { TextRow } from "@/components/ui/text-row";
-import { ToggleRow } from "@/components/ui/toggle-row";
+import { OutlinedGroup } from "@/components/ui/lists/outlined-group";
+import { TextRow } from "@/components/ui/lists/text-row";
+import { ToggleRow } from "@/components/ui/lists/toggle-row";
+import {
+  useIsWatched,
+  useWatchActions,
+} from "@/hooks/library/use-watch-actions";
 import { useTimeContext } from "@/hooks/use-time-context";
-import { useIsWatched, useWatchActions } from "@/hooks/use-watch-actions";
 import type { EpisodeView } from "@/model";
 import { canToggleWatched, hasAired } from "@/utils";
 

@@ -2,8 +2,8 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Touchable } from "@/components/ui/buttons/touchable";
 import { Label } from "@/components/ui/label";
-import { Touchable } from "@/components/ui/touchable";
 import { SPACING } from "@/constants/layout";
 import { openWebPage } from "@/hooks/external-links";
 import { useAppConfig } from "@/hooks/use-settings";

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Label } from "@/components/ui/label";
-import { OutlinedGroup } from "@/components/ui/outlined-group";
+import { OutlinedGroup } from "@/components/ui/lists/outlined-group";
+import { TextRow } from "@/components/ui/lists/text-row";
 import { Paragraph } from "@/components/ui/paragraph";
-import { TextRow } from "@/components/ui/text-row";
 import { SPACING } from "@/constants/layout";
 import { usePalette } from "@/hooks/use-palette";
 import { useAppConfig } from "@/hooks/use-settings";

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
-import { PillButton } from "@/components/ui/pill-button";
+import { PillButton } from "@/components/ui/buttons/pill-button";
 import { Spinner } from "@/components/ui/spinner";
-import type { Paywall } from "@/hooks/use-paywall";
+import type { Paywall } from "@/hooks/subscription/use-paywall";
 import {
   BILLING_ERROR_TEXTS,
   useRestorePurchases,
-} from "@/hooks/use-subscription";
+} from "@/hooks/subscription/use-subscription";
 
 import { LegalNotice } from "./legal-notice";
 

@@ -8,7 +8,7 @@ import {
   SafeAreaProvider,
 } from "react-native-safe-area-context";
 
-import { ToastHost } from "@/components/ui/toast-host";
+import { ToastHost } from "@/components/ui/overlays/toast-host";
 import { DARK_PALETTE, LIGHT_PALETTE } from "@/constants/palette";
 import { PaletteContext } from "@/hooks/use-palette";
 import { useSpaceKey } from "@/hooks/use-space-key";

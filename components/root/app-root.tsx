@@ -1,8 +1,8 @@
 import { ExpoRoot } from "expo-router";
 import type { PropsWithChildren, ReactElement } from "react";
 
-import type { Services } from "@/hooks/use-services";
-import { useStartup } from "@/hooks/use-startup";
+import type { Services } from "@/hooks/root/use-services";
+import { useStartup } from "@/hooks/root/use-startup";
 
 import { AppFrame } from "./app-frame";
 import { routeContext } from "./routes";

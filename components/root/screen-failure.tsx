@@ -2,8 +2,8 @@ import { useQueryErrorResetBoundary } from "@tanstack/react-query";
 import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactElement } from "react";
 
+import { PillButton } from "@/components/ui/buttons/pill-button";
 import { MessageState } from "@/components/ui/message-state";
-import { PillButton } from "@/components/ui/pill-button";
 import { ScreenCard } from "@/components/ui/screen-card";
 import { goBack } from "@/hooks/navigation";
 

@@ -6,7 +6,7 @@ import {
 import { type PropsWithChildren, type ReactElement, useState } from "react";
 
 import { MINUTE_MS } from "@/constants/durations";
-import { type Services, ServicesContext } from "@/hooks/use-services";
+import { type Services, ServicesContext } from "@/hooks/root/use-services";
 
 // By default results reach the screen a timer later, after an optimistic value has been dropped.
 notifyManager.setScheduler(queueMicrotask);

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 
 import { Poster } from "@/components/shared/poster";
 import { StarButton } from "@/components/shared/star-button";
-import { OutlinedGroup } from "@/components/ui/outlined-group";
-import { TextRow } from "@/components/ui/text-row";
+import { OutlinedGroup } from "@/components/ui/lists/outlined-group";
+import { TextRow } from "@/components/ui/lists/text-row";
+import { useStarredIds } from "@/hooks/library/use-library";
 import { openShow } from "@/hooks/navigation";
-import { useStarredIds } from "@/hooks/use-library";
 import type { CatalogueShow } from "@/model";
 import { joinDetails } from "@/utils";
 

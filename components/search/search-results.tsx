@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
+import { PillButton } from "@/components/ui/buttons/pill-button";
 import { MessageState } from "@/components/ui/message-state";
-import { PillButton } from "@/components/ui/pill-button";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { Spinner } from "@/components/ui/spinner";
 import { useShowSearch } from "@/hooks/use-discovery";

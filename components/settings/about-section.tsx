@@ -2,9 +2,9 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { Label } from "@/components/ui/label";
-import { OutlinedGroup } from "@/components/ui/outlined-group";
+import { OutlinedGroup } from "@/components/ui/lists/outlined-group";
+import { TextRow } from "@/components/ui/lists/text-row";
 import { Section } from "@/components/ui/section";
-import { TextRow } from "@/components/ui/text-row";
 import { TVMAZE_LICENSE_URL, TVMAZE_SITE_URL } from "@/constants/links";
 import { openWebPage } from "@/hooks/external-links";
 import { useAppConfig } from "@/hooks/use-settings";

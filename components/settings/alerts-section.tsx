@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { ButtonRow } from "@/components/ui/button-row";
+import { ButtonRow } from "@/components/ui/buttons/button-row";
+import { SegmentedControl } from "@/components/ui/fields/segmented-control";
+import { TimeField } from "@/components/ui/fields/time-field";
 import { Label } from "@/components/ui/label";
-import { OutlinedGroup } from "@/components/ui/outlined-group";
+import { OutlinedGroup } from "@/components/ui/lists/outlined-group";
+import { TextRow } from "@/components/ui/lists/text-row";
 import { Section } from "@/components/ui/section";
-import { SegmentedControl } from "@/components/ui/segmented-control";
-import { TextRow } from "@/components/ui/text-row";
-import { TimeField } from "@/components/ui/time-field";
 import { SPACING } from "@/constants/layout";
 import {
   hasExactAlarmSetting,

@@ -2,11 +2,11 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { SyncBanner } from "@/components/shared/sync-banner";
-import { OutlinedGroup } from "@/components/ui/outlined-group";
+import { OutlinedGroup } from "@/components/ui/lists/outlined-group";
+import { TextRow } from "@/components/ui/lists/text-row";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Section } from "@/components/ui/section";
 import { Spinner } from "@/components/ui/spinner";
-import { TextRow } from "@/components/ui/text-row";
 import { useRefreshActions, useRefreshProgress } from "@/hooks/use-refresh";
 import { useSetting } from "@/hooks/use-settings";
 import { useTimeContext } from "@/hooks/use-time-context";

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 
-import { ConfirmDialog } from "@/components/ui/confirm-dialog";
-import { PillButton } from "@/components/ui/pill-button";
+import { PillButton } from "@/components/ui/buttons/pill-button";
+import { ConfirmDialog } from "@/components/ui/overlays/confirm-dialog";
 import { useSettingsActions } from "@/hooks/use-settings";
 
 export function DeleteDataButton(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { OutlinedGroup } from "@/components/ui/outlined-group";
+import { OutlinedGroup } from "@/components/ui/lists/outlined-group";
+import { ToggleRow } from "@/components/ui/lists/toggle-row";
 import { Section } from "@/components/ui/section";
-import { ToggleRow } from "@/components/ui/toggle-row";
 import { useSetting, useSettingsActions } from "@/hooks/use-settings";
 
 type PreferenceRowProps = {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { ToggleRow } from "@/components/ui/toggle-row";
+import { ToggleRow } from "@/components/ui/lists/toggle-row";
 import { useAlertActions, useAlertStatus } from "@/hooks/use-alerts";
 import { useSetting, useSettingsActions } from "@/hooks/use-settings";
 import { useTimeContext } from "@/hooks/use-time-context";

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/banner";
-import { PillButton } from "@/components/ui/pill-button";
+import { PillButton } from "@/components/ui/buttons/pill-button";
 import { openSystemSettings } from "@/hooks/external-links";
+import { useShowCount } from "@/hooks/library/use-library";
 import { useAlertActions, useAlertStatus } from "@/hooks/use-alerts";
-import { useShowCount } from "@/hooks/use-library";
 
 export function PermissionPrompt(): ReactNode {
   const { permission } = useAlertStatus();

@@ -1,14 +1,17 @@
 import type { ReactElement } from "react";
 
-import { OutlinedGroup } from "@/components/ui/outlined-group";
-import { PillButton } from "@/components/ui/pill-button";
+import { PillButton } from "@/components/ui/buttons/pill-button";
+import { OutlinedGroup } from "@/components/ui/lists/outlined-group";
+import { TextRow } from "@/components/ui/lists/text-row";
 import { Section } from "@/components/ui/section";
 import { Spinner } from "@/components/ui/spinner";
-import { TextRow } from "@/components/ui/text-row";
-import { useShowCount } from "@/hooks/use-library";
-import { openPaywall } from "@/hooks/use-paywall";
+import { useShowCount } from "@/hooks/library/use-library";
+import { openPaywall } from "@/hooks/subscription/use-paywall";
+import {
+  useEntitlement,
+  useRestorePurchases,
+} from "@/hooks/subscription/use-subscription";
 import { useAppConfig } from "@/hooks/use-settings";
-import { useEntitlement, useRestorePurchases } from "@/hooks/use-subscription";
 import { useTimeContext } from "@/hooks/use-time-context";
 import {
   formatCount,

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 
-import { ChoiceSheet } from "@/components/ui/choice-sheet";
-import { PillButton } from "@/components/ui/pill-button";
+import { PillButton } from "@/components/ui/buttons/pill-button";
+import { ChoiceSheet } from "@/components/ui/overlays/choice-sheet";
 import { MEDIA_STORES, openStoreSearch } from "@/hooks/external-links";
 import type { EpisodeCode } from "@/model";
 

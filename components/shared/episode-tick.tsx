@@ -1,8 +1,11 @@
 import type { ReactElement } from "react";
 
-import { TickButton } from "@/components/ui/tick-button";
+import { TickButton } from "@/components/ui/buttons/tick-button";
+import {
+  useIsWatched,
+  useWatchActions,
+} from "@/hooks/library/use-watch-actions";
 import { useTimeContext } from "@/hooks/use-time-context";
-import { useIsWatched, useWatchActions } from "@/hooks/use-watch-actions";
 import type { EpisodeItem } from "@/model";
 import { canToggleWatched, formatSpokenCode } from "@/utils";
 

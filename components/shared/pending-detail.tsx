@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
+import { PillButton } from "@/components/ui/buttons/pill-button";
 import { MessageState } from "@/components/ui/message-state";
-import { PillButton } from "@/components/ui/pill-button";
 import { Spinner } from "@/components/ui/spinner";
 import { openSearch } from "@/hooks/navigation";
 import type { PendingLoad } from "@/model";

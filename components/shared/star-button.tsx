@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
 
-import { ConfirmDialog } from "@/components/ui/confirm-dialog";
-import { PillButton } from "@/components/ui/pill-button";
-import { RoundButton } from "@/components/ui/round-button";
+import { PillButton } from "@/components/ui/buttons/pill-button";
+import { RoundButton } from "@/components/ui/buttons/round-button";
+import { ConfirmDialog } from "@/components/ui/overlays/confirm-dialog";
 import { reportFailure } from "@/hooks/feedback";
-import { useShowActions } from "@/hooks/use-show-actions";
+import { useShowActions } from "@/hooks/library/use-show-actions";
 import type { CatalogueShow, UnstarImpact } from "@/model";
 import { formatCount } from "@/utils";
 

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
 
-import { ChoiceSheet } from "@/components/ui/choice-sheet";
-import { TextRow } from "@/components/ui/text-row";
-import { useShowActions } from "@/hooks/use-show-actions";
+import { TextRow } from "@/components/ui/lists/text-row";
+import { ChoiceSheet } from "@/components/ui/overlays/choice-sheet";
+import { useShowActions } from "@/hooks/library/use-show-actions";
 import { ALERT_MODES, type AlertMode, type Show } from "@/model";
 
 const MODE_TEXTS: Record<AlertMode, { title: string; detail: string }> = {

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ChipButton } from "@/components/ui/chip-button";
+import { ChipButton } from "@/components/ui/buttons/chip-button";
+import { Touchable } from "@/components/ui/buttons/touchable";
 import { Glyph } from "@/components/ui/glyph";
 import { Label } from "@/components/ui/label";
-import { Sheet } from "@/components/ui/sheet";
-import { Touchable } from "@/components/ui/touchable";
+import { Sheet } from "@/components/ui/overlays/sheet";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { SHOW_COLORS } from "@/constants/palette";
-import { useShowActions } from "@/hooks/use-show-actions";
+import { useShowActions } from "@/hooks/library/use-show-actions";
 import type { Show } from "@/model";
 
 export function ColorPicker({ show }: { show: Show }): ReactElement {

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from "react";
 
 import { EpisodeTick } from "@/components/shared/episode-tick";
-import { ChoiceSheet } from "@/components/ui/choice-sheet";
-import { RoundButton } from "@/components/ui/round-button";
-import { TextRow } from "@/components/ui/text-row";
+import { RoundButton } from "@/components/ui/buttons/round-button";
+import { TextRow } from "@/components/ui/lists/text-row";
+import { ChoiceSheet } from "@/components/ui/overlays/choice-sheet";
+import { useEpisodeLabels } from "@/hooks/library/use-episode-labels";
+import { useWatchActions } from "@/hooks/library/use-watch-actions";
 import { openEpisode } from "@/hooks/navigation";
-import { useEpisodeLabels } from "@/hooks/use-episode-labels";
 import { useTimeContext } from "@/hooks/use-time-context";
-import { useWatchActions } from "@/hooks/use-watch-actions";
 import type { EpisodeItem } from "@/model";
 import { formatCode, formatSpokenCode, hasAired } from "@/utils";
 

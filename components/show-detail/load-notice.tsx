@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/banner";
-import { PillButton } from "@/components/ui/pill-button";
+import { PillButton } from "@/components/ui/buttons/pill-button";
 import { Spinner } from "@/components/ui/spinner";
-import { useShowActions } from "@/hooks/use-show-actions";
+import { useShowActions } from "@/hooks/library/use-show-actions";
 import type { ShowView } from "@/model";
 
 /** Explains an episode list that is missing or no longer updated. */

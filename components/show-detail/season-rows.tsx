@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { ProgressCount } from "@/components/shared/progress-count";
 import { Label } from "@/components/ui/label";
-import { TextRow } from "@/components/ui/text-row";
-import { useWatchActions } from "@/hooks/use-watch-actions";
+import { TextRow } from "@/components/ui/lists/text-row";
+import { useWatchActions } from "@/hooks/library/use-watch-actions";
 import type { SeasonView } from "@/model";
 import { describeProgress, formatCount, isComplete } from "@/utils";
 

@@ -1,8 +1,11 @@
 import type { ReactElement } from "react";
 
-import { GroupedList, type ListGroup } from "@/components/ui/grouped-list";
-import { TextRow } from "@/components/ui/text-row";
-import { useSeasons } from "@/hooks/use-seasons";
+import {
+  GroupedList,
+  type ListGroup,
+} from "@/components/ui/lists/grouped-list";
+import { TextRow } from "@/components/ui/lists/text-row";
+import { useSeasons } from "@/hooks/library/use-seasons";
 import type { EpisodeItem, SeasonView, ShowView } from "@/model";
 import { formatCount } from "@/utils";
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { BuyButton } from "@/components/shared/buy-button";
 import { Poster } from "@/components/shared/poster";
 import { Label } from "@/components/ui/label";
-import { OutlinedGroup } from "@/components/ui/outlined-group";
+import { OutlinedGroup } from "@/components/ui/lists/outlined-group";
 import { Paragraph } from "@/components/ui/paragraph";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { SPACING } from "@/constants/layout";

@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
-import { OffsetStepper } from "@/components/ui/offset-stepper";
-import { OutlinedGroup } from "@/components/ui/outlined-group";
+import { PillButton } from "@/components/ui/buttons/pill-button";
+import { OffsetStepper } from "@/components/ui/fields/offset-stepper";
+import { SegmentedControl } from "@/components/ui/fields/segmented-control";
+import { TimeField } from "@/components/ui/fields/time-field";
+import { OutlinedGroup } from "@/components/ui/lists/outlined-group";
+import { TextRow } from "@/components/ui/lists/text-row";
 import { Paragraph } from "@/components/ui/paragraph";
-import { PillButton } from "@/components/ui/pill-button";
-import { SegmentedControl } from "@/components/ui/segmented-control";
-import { TextRow } from "@/components/ui/text-row";
-import { TimeField } from "@/components/ui/time-field";
 import { MAX_OVERRIDE_DAYS, MAX_OVERRIDE_HOURS } from "@/constants/limits";
-import { useTimeOverrideForm } from "@/hooks/use-time-override-form";
+import { useTimeOverrideForm } from "@/hooks/library/use-time-override-form";
 import type { Show, TimeOverride } from "@/model";
 import { describeOffset } from "@/utils";
 

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
 
-import { Sheet } from "@/components/ui/sheet";
-import { TextRow } from "@/components/ui/text-row";
-import { useShowActions } from "@/hooks/use-show-actions";
+import { TextRow } from "@/components/ui/lists/text-row";
+import { Sheet } from "@/components/ui/overlays/sheet";
+import { useShowActions } from "@/hooks/library/use-show-actions";
 import { useTimeContext } from "@/hooks/use-time-context";
 import type { Show, TimeOverride } from "@/model";
 import { describeTimeOverride } from "@/utils";

@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { GroupedList } from "@/components/ui/grouped-list";
+import { PillButton } from "@/components/ui/buttons/pill-button";
+import { SearchField } from "@/components/ui/fields/search-field";
+import { Toggle } from "@/components/ui/fields/toggle";
 import { Label } from "@/components/ui/label";
+import { GroupedList } from "@/components/ui/lists/grouped-list";
 import { MessageState } from "@/components/ui/message-state";
-import { PillButton } from "@/components/ui/pill-button";
-import { SearchField } from "@/components/ui/search-field";
 import { Spinner } from "@/components/ui/spinner";
-import { Toggle } from "@/components/ui/toggle";
 import { SPACING } from "@/constants/layout";
+import { useShowCount, useShows } from "@/hooks/library/use-library";
 import { openSearch } from "@/hooks/navigation";
-import { useShowCount, useShows } from "@/hooks/use-library";
 import { useRefreshActions } from "@/hooks/use-refresh";
 import type { ShowFilter } from "@/model";
 

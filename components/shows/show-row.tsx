@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { ProgressCount } from "@/components/shared/progress-count";
 import { ShowMarker } from "@/components/shared/show-marker";
+import { TextRow } from "@/components/ui/lists/text-row";
 import { ProgressBar } from "@/components/ui/progress-bar";
-import { TextRow } from "@/components/ui/text-row";
 import { SHOW_COLORS } from "@/constants/palette";
 import { openShow } from "@/hooks/navigation";
 import { useTimeContext } from "@/hooks/use-time-context";

@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 
 import { ShowMarker } from "@/components/shared/show-marker";
 import { Banner } from "@/components/ui/banner";
-import { OutlinedGroup } from "@/components/ui/outlined-group";
+import { OutlinedGroup } from "@/components/ui/lists/outlined-group";
+import { TextRow } from "@/components/ui/lists/text-row";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { Section } from "@/components/ui/section";
-import { TextRow } from "@/components/ui/text-row";
 import { openShow } from "@/hooks/navigation";
 import type { Statistics } from "@/model";
 import { formatCount, formatDuration, joinDetails } from "@/utils";

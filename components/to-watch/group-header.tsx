@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
 
 import { ColorBar } from "@/components/shared/show-marker";
-import { ChoiceSheet } from "@/components/ui/choice-sheet";
-import { RoundButton } from "@/components/ui/round-button";
-import { TextRow } from "@/components/ui/text-row";
+import { RoundButton } from "@/components/ui/buttons/round-button";
+import { TextRow } from "@/components/ui/lists/text-row";
+import { ChoiceSheet } from "@/components/ui/overlays/choice-sheet";
+import { useWatchActions } from "@/hooks/library/use-watch-actions";
 import { openShow } from "@/hooks/navigation";
-import { useWatchActions } from "@/hooks/use-watch-actions";
 import type { ToWatchGroup } from "@/model";
 import { formatNumber } from "@/utils";
 

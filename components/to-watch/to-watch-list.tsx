@@ -1,13 +1,16 @@
 import type { ReactElement, ReactNode } from "react";
 
-import { GroupedList, type ListGroup } from "@/components/ui/grouped-list";
+import { PillButton } from "@/components/ui/buttons/pill-button";
+import {
+  GroupedList,
+  type ListGroup,
+} from "@/components/ui/lists/grouped-list";
+import { TextRow } from "@/components/ui/lists/text-row";
 import { MessageState } from "@/components/ui/message-state";
-import { PillButton } from "@/components/ui/pill-button";
 import { Spinner } from "@/components/ui/spinner";
-import { TextRow } from "@/components/ui/text-row";
-import { useUpNext } from "@/hooks/use-library";
+import { useUpNext } from "@/hooks/library/use-library";
+import { useToWatch } from "@/hooks/library/use-to-watch";
 import { useRefreshActions } from "@/hooks/use-refresh";
-import { useToWatch } from "@/hooks/use-to-watch";
 import type { DatedEpisode, ToWatchGroup } from "@/model";
 import { formatNumber } from "@/utils";
 

@@ -7,13 +7,13 @@ import Swipeable, {
 import { EpisodeTick } from "@/components/shared/episode-tick";
 import { Glyph } from "@/components/ui/glyph";
 import { Label } from "@/components/ui/label";
-import { TextRow } from "@/components/ui/text-row";
+import { TextRow } from "@/components/ui/lists/text-row";
 import { SPACING } from "@/constants/layout";
 import { TINTED_ALPHA } from "@/constants/palette";
+import { useEpisodeLabels } from "@/hooks/library/use-episode-labels";
+import { useWatchActions } from "@/hooks/library/use-watch-actions";
 import { openEpisode } from "@/hooks/navigation";
-import { useEpisodeLabels } from "@/hooks/use-episode-labels";
 import { usePalette } from "@/hooks/use-palette";
-import { useWatchActions } from "@/hooks/use-watch-actions";
 import type { DatedEpisode } from "@/model";
 import { formatRuntime, joinDetails } from "@/utils";
 

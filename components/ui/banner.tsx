@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { getToneColors } from "@/components/ui/buttons/button-tone";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { usePalette } from "@/hooks/use-palette";
 
-import { getToneColors } from "./button-tone";
 import { Glyph } from "./glyph";
 import type { GlyphName } from "./glyph-names";
 import { Label } from "./label";

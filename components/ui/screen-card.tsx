@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { type Edge, SafeAreaView } from "react-native-safe-area-context";
 
+import { RoundButton } from "@/components/ui/buttons/round-button";
 import {
   MAX_CARD_WIDTH,
   MIN_TARGET_SIZE,
@@ -11,7 +12,6 @@ import {
 import { usePalette } from "@/hooks/use-palette";
 
 import { Label } from "./label";
-import { RoundButton } from "./round-button";
 
 type ScreenCardProps = PropsWithChildren<{
   title?: string;

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { RoundButton } from "@/components/ui/round-button";
+import { RoundButton } from "@/components/ui/buttons/round-button";
 import { useRefreshActions, useRefreshProgress } from "@/hooks/use-refresh";
 
 export function RefreshButton(): ReactElement {

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 
-import { GroupedList } from "@/components/ui/grouped-list";
+import { PillButton } from "@/components/ui/buttons/pill-button";
+import { GroupedList } from "@/components/ui/lists/grouped-list";
 import { MessageState } from "@/components/ui/message-state";
-import { PillButton } from "@/components/ui/pill-button";
 import { Spinner } from "@/components/ui/spinner";
+import { useShowCount, useUpcomingEpisodes } from "@/hooks/library/use-library";
 import { openSearch } from "@/hooks/navigation";
-import { useShowCount, useUpcomingEpisodes } from "@/hooks/use-library";
 import { useRefreshActions, useRefreshProgress } from "@/hooks/use-refresh";
 import { useTimeContext } from "@/hooks/use-time-context";
 import { groupByListedDay } from "@/utils";

@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { ButtonRow } from "@/components/ui/button-row";
+import { ButtonRow } from "@/components/ui/buttons/button-row";
+import { PillButton } from "@/components/ui/buttons/pill-button";
 import { Label } from "@/components/ui/label";
-import { PillButton } from "@/components/ui/pill-button";
+import { Sheet } from "@/components/ui/overlays/sheet";
 import { Section } from "@/components/ui/section";
-import { Sheet } from "@/components/ui/sheet";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/constants/durations";
 import { showToast } from "@/hooks/feedback";
-import { useServices } from "@/hooks/use-services";
+import { useServices } from "@/hooks/root/use-services";
 import { useTimeContext } from "@/hooks/use-time-context";
 
 import { advanceClock, resetClock } from "../dev-clock";

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { RoundButton } from "@/components/ui/buttons/round-button";
 import { Label } from "@/components/ui/label";
-import { RoundButton } from "@/components/ui/round-button";
 import { MAX_CARD_WIDTH, SPACING } from "@/constants/layout";
 
 import { type CatalogueSource, SAMPLE_SEARCH_HINT } from "../catalogue-source";

@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { getAllScheduledNotificationsAsync } from "expo-notifications";
 import type { ReactElement } from "react";
 
-import { PillButton } from "@/components/ui/pill-button";
+import { PillButton } from "@/components/ui/buttons/pill-button";
 import { SECOND_MS } from "@/constants/durations";
 import { openSystemSettings } from "@/hooks/external-links";
 

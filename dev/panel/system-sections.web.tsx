@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { ButtonRow } from "@/components/ui/button-row";
-import { OutlinedGroup } from "@/components/ui/outlined-group";
-import { PillButton } from "@/components/ui/pill-button";
+import { ButtonRow } from "@/components/ui/buttons/button-row";
+import { PillButton } from "@/components/ui/buttons/pill-button";
+import { OutlinedGroup } from "@/components/ui/lists/outlined-group";
+import { TextRow } from "@/components/ui/lists/text-row";
 import { Section } from "@/components/ui/section";
-import { TextRow } from "@/components/ui/text-row";
-import { useServices } from "@/hooks/use-services";
+import { useServices } from "@/hooks/root/use-services";
 import type { AlertPermission, Shortcut } from "@/model";
 import { formatShortcutTitle } from "@/utils";
 
