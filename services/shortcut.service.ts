@@ -22,6 +22,8 @@ async function selectShortcutEpisodes(
     if (!next) break;
     firstPerShow.push(next);
   }
+  if (firstPerShow.length === MAX_SHORTCUTS) return firstPerShow;
+
   const nearest = await listUpcomingEpisodes(sql, scope, {
     limit: MAX_SHORTCUTS,
   });
