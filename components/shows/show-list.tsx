@@ -8,7 +8,7 @@ import { Label } from "@/components/ui/label";
 import { GroupedList } from "@/components/ui/lists/grouped-list";
 import { MessageState } from "@/components/ui/message-state";
 import { Spinner } from "@/components/ui/spinner";
-import { SPACING } from "@/constants/layout";
+import { MIN_TARGET_SIZE, SPACING } from "@/constants/layout";
 import { useShowCount, useShows } from "@/hooks/library/use-library";
 import { openSearch } from "@/hooks/navigation";
 import { useRefreshActions } from "@/hooks/use-refresh";
@@ -89,6 +89,10 @@ export function ShowList(): ReactElement {
 
 const styles = StyleSheet.create({
   filters: { gap: SPACING.small, marginBottom: -SPACING.small },
-  toggleRow: { flexDirection: "row", alignItems: "center", minHeight: 44 },
+  toggleRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: MIN_TARGET_SIZE,
+  },
   toggleLabel: { flex: 1, paddingLeft: SPACING.small },
 });
